@@ -1,0 +1,37 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@rn-primitives',
+  'expo',
+  '@expo',
+  'nativewind',
+  'standard-navigation',
+];
+
+/** Screens, components and adapters run once under each phone platform's preset. */
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{src,dev}/**/*.test.tsx', '<rootDir>/src/adapters/**/*.test.ts'],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setupPlatformTests.ts'],
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    moduleNameMapper: {
+      '^lucide-react-native/icons/(.+)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+  };
+}
+
+const nodeProject = {
+  displayName: 'node',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/**/*.test.ts'],
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/adapters/'],
+};
+
+module.exports = {
+  projects: [nodeProject, createPlatformProject('ios'), createPlatformProject('android')],
+  // The first test of a screen suite also transforms and loads every route.
+  testTimeout: 120_000,
+};
