@@ -1,0 +1,91 @@
+import { shallow } from 'zustand/vanilla/shallow';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { UNKNOWN_DEVICE_STATUS, type DeviceStatus } from '../domain/checklist/deviceStatus';
+import { SECOND_MS } from '../domain/time/durations';
+import type { DeviceServices, Unsubscribe } from '../services/deviceServices';
+
+const READ_TIMEOUT_MS = 2 * SECOND_MS;
+
+interface DeviceStatusState extends DeviceStatus {
+  /** Reads every value independently. Never rejects, and resolves within READ_TIMEOUT_MS. */
+  refresh: () => Promise<void>;
+  /** Refreshes now and on every battery, volume and foreground event. */
+  startWatching: () => Unsubscribe;
+}
+
+export type DeviceStatusStore = StoreApi<DeviceStatusState>;
+
+type DeviceStatusServices = Pick<
+  DeviceServices,
+  'battery' | 'volume' | 'notifications' | 'lifecycle'
+>;
+
+/** Returns `fallback` when `read` throws, rejects or takes longer than READ_TIMEOUT_MS. */
+async function readWithFallback<Value>(
+  read: () => Promise<Value>,
+  fallback: Value,
+): Promise<Value> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timeout = new Promise<Value>((resolve) => {
+    timer = setTimeout(() => resolve(fallback), READ_TIMEOUT_MS);
+  });
+  try {
+    return await Promise.race([read(), timeout]);
+  } catch {
+    return fallback;
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+export function createDeviceStatusStore(services: DeviceStatusServices): DeviceStatusStore {
+  const { battery, volume, notifications, lifecycle } = services;
+
+  async function getBackgroundExemption(): Promise<DeviceStatus['backgroundExemption']> {
+    const isExempt = await battery.isExemptFromOptimization();
+    if (isExempt === null) return 'notApplicable';
+    return isExempt ? 'exempt' : 'notExempt';
+  }
+
+  return createStore<DeviceStatusState>((set, get) => {
+    let latestRefreshIndex = 0;
+    const appliedRefreshIndexes = new Map<keyof DeviceStatus, number>();
+
+    async function updateValue<Key extends keyof DeviceStatus>(
+      key: Key,
+      read: () => Promise<DeviceStatus[Key]>,
+    ): Promise<void> {
+      const refreshIndex = latestRefreshIndex;
+      const value = await readWithFallback(read, UNKNOWN_DEVICE_STATUS[key]);
+      // A slow read must not overwrite the result of a read that started after it.
+      if (refreshIndex < (appliedRefreshIndexes.get(key) ?? 0)) return;
+      appliedRefreshIndexes.set(key, refreshIndex);
+      if (!shallow<unknown>(get()[key], value)) set({ [key]: value });
+    }
+
+    async function refresh(): Promise<void> {
+      latestRefreshIndex += 1;
+      await Promise.all([
+        updateValue('battery', () => battery.getStatus()),
+        updateValue('volume', () => volume.getVolume()),
+        updateValue('ringerMode', () => volume.getRingerMode()),
+        updateValue('notificationPermission', () => notifications.getPermission()),
+        updateValue('backgroundExemption', getBackgroundExemption),
+      ]);
+    }
+
+    function startWatching(): Unsubscribe {
+      const handleEvent = (): void => void refresh();
+      const subscriptions = [
+        battery.subscribe(handleEvent),
+        volume.subscribe(handleEvent),
+        lifecycle.subscribeToForeground(handleEvent),
+      ];
+      handleEvent();
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    }
+
+    return { ...UNKNOWN_DEVICE_STATUS, refresh, startWatching };
+  });
+}
