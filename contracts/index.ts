@@ -1,0 +1,4 @@
+export * from './device';
+export * from './errors';
+export * from './escalation';
+export * from './household';
