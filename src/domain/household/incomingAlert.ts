@@ -1,0 +1,79 @@
+import * as z from 'zod';
+
+import { MINUTE_MS, SECOND_MS } from '../time/durations';
+import { formatMinutes } from '../time/formatDuration';
+import { timestampSchema } from '../time/timestamp';
+import { getOtherMembers, type Member } from './member';
+
+/** The duration without contact after which a phone on standby rings. */
+export const OUTAGE_THRESHOLD_MS = 20 * MINUTE_MS;
+
+/** `disconnected`: this phone is on standby but can no longer receive a push. */
+export const incomingAlertSchema = z.object({
+  kind: z.enum(['push', 'silentPhone', 'disconnected']),
+  firedAt: timestampSchema,
+  title: z.string(),
+  body: z.string(),
+});
+export type IncomingAlert = z.infer<typeof incomingAlertSchema>;
+
+/** A cause of an incoming alert. Each `id` fires at most once. */
+export interface AlertTrigger extends Omit<IncomingAlert, 'firedAt'> {
+  id: string;
+}
+
+export interface Push {
+  id: string;
+  title: string;
+  body: string;
+}
+
+/**
+ * Returns one trigger per monitoring phone that had not reported for OUTAGE_THRESHOLD_MS at the time
+ * of the fetch. The id contains `lastSeen`, which is constant within one outage.
+ */
+export function getSilentPhoneTriggers(members: readonly Member[]): AlertTrigger[] {
+  return getOtherMembers(members)
+    .filter((member) => member.monitoringState === 'monitoring')
+    .filter((member) => member.lastSeenAgeSec * SECOND_MS >= OUTAGE_THRESHOLD_MS)
+    .map((member) => {
+      const outageMinutes = Math.floor((member.lastSeenAgeSec * SECOND_MS) / MINUTE_MS);
+      return {
+        id: `silentPhone:${member.memberId}:${member.lastSeen}`,
+        kind: 'silentPhone',
+        title: 'A phone has gone quiet',
+        body: `${member.label} has not been in touch for ${formatMinutes(outageMinutes)}, so its alarms may be off. Please go and check.`,
+      };
+    });
+}
+
+export function createOfflineTrigger(offlineSince: number): AlertTrigger {
+  return {
+    id: `offline:${offlineSince}`,
+    kind: 'disconnected',
+    title: 'Standby is offline',
+    body: 'This phone can’t reach your household, so an unanswered alert would not ring here. Check its connection.',
+  };
+}
+
+export function createRemovedTrigger(removedAt: number): AlertTrigger {
+  return {
+    id: `removed:${removedAt}`,
+    kind: 'disconnected',
+    title: 'Standby has stopped',
+    body: 'This phone was removed from the household, so an unanswered alert would not ring here.',
+  };
+}
+
+/**
+ * Returns the alert after `trigger` fires. A ringing alert keeps its `firedAt`, so the ramp never
+ * restarts, and a ringing push keeps its text, which is the most urgent.
+ */
+export function applyAlertTrigger(
+  ringingAlert: IncomingAlert | null,
+  { kind, title, body }: AlertTrigger,
+  now: number,
+): IncomingAlert {
+  if (ringingAlert?.kind === 'push') return ringingAlert;
+  return { kind, title, body, firedAt: ringingAlert?.firedAt ?? now };
+}
