@@ -1,0 +1,24 @@
+import { DAY_MS } from '../time/durations';
+
+export type ChangeDue =
+  | { status: 'noDate' }
+  | {
+      /** `dueSoon`: at most 24 h remain. */
+      status: 'notDue' | 'dueSoon' | 'overdue';
+      dueAt: number;
+      /** Negative when overdue. */
+      remainingMs: number;
+    };
+
+/** The interval is `intervalDays` * 24 h of elapsed time, regardless of daylight saving. */
+export function getChangeDue(
+  changedAt: number | null,
+  intervalDays: number,
+  now: number,
+): ChangeDue {
+  if (changedAt === null) return { status: 'noDate' };
+  const dueAt = changedAt + intervalDays * DAY_MS;
+  const remainingMs = dueAt - now;
+  if (remainingMs < 0) return { status: 'overdue', dueAt, remainingMs };
+  return { status: remainingMs <= DAY_MS ? 'dueSoon' : 'notDue', dueAt, remainingMs };
+}
