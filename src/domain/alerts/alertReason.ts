@@ -10,3 +10,17 @@ export const ALERT_REASON_LABELS: Record<AlertReason, string> = {
   predictedLow: 'Predicted low',
   high: 'High',
 };
+
+type AlertGroup = 'stale' | 'low' | 'high';
+
+const ALERT_GROUPS: Record<AlertReason, AlertGroup> = {
+  stale: 'stale',
+  urgentLow: 'low',
+  low: 'low',
+  predictedLow: 'low',
+  high: 'high',
+};
+
+export function isSameGroup(first: AlertReason, second: AlertReason): boolean {
+  return ALERT_GROUPS[first] === ALERT_GROUPS[second];
+}
