@@ -1,5 +1,6 @@
 import type { DeviceServices } from '../services/deviceServices';
 import { createHistoryStore, type HistoryStore } from './historyStore';
+import { createHouseholdStore, type HouseholdStore } from './householdStore';
 import { createNightsStore, type NightsStore } from './nightsStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { createVersionedStorage, type VersionedStorage } from './storage/versionedStorage';
@@ -15,6 +16,7 @@ export interface Stores {
   treatments: TreatmentsStore;
   nights: NightsStore;
   history: HistoryStore;
+  household: HouseholdStore;
 }
 
 export function createStores(services: DeviceServices): Stores {
@@ -33,6 +35,7 @@ export function createStores(services: DeviceServices): Stores {
     treatments,
     nights,
     history,
+    household: createHouseholdStore(storage),
   };
 }
 
@@ -40,6 +43,7 @@ export function createStores(services: DeviceServices): Stores {
 export async function loadStores(stores: Stores): Promise<void> {
   await Promise.all([
     stores.settings.getState().load(),
+    stores.household.getState().load(),
     // Loads the treatments and nights too, since the snapshot decides how many are needed.
     stores.supplies.getState().load(),
   ]);

@@ -43,3 +43,17 @@ export function getListeningMembers(members: readonly Member[], now: number): Me
     (member) => member.monitoringState !== 'off' && isRecentlySeen(member, now),
   );
 }
+
+/** Compares two lists, ignoring the values that change at every report: times and battery level. */
+export function haveMembersChanged(previous: readonly Member[], next: readonly Member[]): boolean {
+  const serializeMembers = (members: readonly Member[]): string =>
+    JSON.stringify(
+      members.map((member) => [
+        member.memberId,
+        member.label,
+        member.charging,
+        member.monitoringState,
+      ]),
+    );
+  return serializeMembers(previous) !== serializeMembers(next);
+}

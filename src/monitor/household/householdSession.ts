@@ -1,0 +1,60 @@
+import { createRemovedTrigger } from '../../domain/household/incomingAlert';
+import { SECOND_MS } from '../../domain/time/durations';
+import { callWithFallback } from '../../services/callWithFallback';
+import type { HouseholdClient, HouseholdResult } from '../../services/householdClient';
+import { createDeviceIdLoader } from './deviceId';
+import type { SyncContext } from './syncContext';
+
+/** Longer than the client's own deadline, because it also covers the secure storage read. */
+const REQUEST_TIMEOUT_MS = 12 * SECOND_MS;
+
+const UNAVAILABLE: HouseholdResult<never> = { ok: false, failure: 'unavailable' };
+const NOT_MEMBER: HouseholdResult<never> = { ok: false, failure: 'notMember' };
+
+/** Supplies the credential to each request. No method rejects. */
+export interface HouseholdSession {
+  request: <Value>(
+    send: (client: HouseholdClient, deviceId: string) => Promise<HouseholdResult<Value>>,
+  ) => Promise<HouseholdResult<Value>>;
+  /** Fails with `notMember` when this phone has no household, and records a removal. */
+  requestAsMember: <Value>(
+    send: (
+      client: HouseholdClient,
+      deviceId: string,
+      householdId: string,
+    ) => Promise<HouseholdResult<Value>>,
+  ) => Promise<HouseholdResult<Value>>;
+}
+
+export function createHouseholdSession({ services, stores }: SyncContext): HouseholdSession {
+  const loadDeviceId = createDeviceIdLoader(services);
+
+  const request: HouseholdSession['request'] = async (send) => {
+    const client = services.household;
+    if (client === null) return UNAVAILABLE;
+    return callWithFallback(
+      async () => send(client, await loadDeviceId()),
+      UNAVAILABLE,
+      REQUEST_TIMEOUT_MS,
+    );
+  };
+
+  function handleRemoval(): void {
+    const { markRemoved, fireAlert } = stores.household.getState();
+    const now = services.clock.getTime();
+    markRemoved();
+    if (stores.monitor.getState().mode === 'standby') fireAlert(createRemovedTrigger(now), now);
+  }
+
+  const requestAsMember: HouseholdSession['requestAsMember'] = async (send) => {
+    const { membership } = stores.household.getState();
+    if (membership === null) return NOT_MEMBER;
+    const result = await request((client, deviceId) => send(client, deviceId, membership.id));
+    // Discards a response that belongs to a membership which ended while it was in flight.
+    if (stores.household.getState().membership !== membership) return NOT_MEMBER;
+    if (!result.ok && result.failure === 'notMember') handleRemoval();
+    return result;
+  };
+
+  return { request, requestAsMember };
+}

@@ -1,0 +1,91 @@
+import { MINUTE_MS } from '../../domain/time/durations';
+import type { HouseholdResult } from '../../services/householdClient';
+import type { HouseholdSession } from './householdSession';
+import { readBatteryStatus } from './stateReporter';
+import type { SyncContext } from './syncContext';
+import { createSyncTask } from './syncTask';
+
+const LEAVE_RETRY_INTERVAL_MS = MINUTE_MS;
+
+/** A backend failure is a result. An action rejects only when its storage write fails. */
+export interface MembershipActions {
+  createHousehold: (label: string) => Promise<HouseholdResult>;
+  joinHousehold: (code: string, label: string) => Promise<HouseholdResult>;
+  /** Works offline: every state report carries the label. */
+  renameDevice: (label: string) => Promise<void>;
+  removeMember: (memberId: string) => Promise<HouseholdResult>;
+  /** Works offline: the request is repeated until the backend accepts it. */
+  leaveHousehold: () => Promise<void>;
+}
+
+/** `synchronize` reports this phone's state and then refreshes the member list. */
+export function createMembershipActions(
+  { services, stores }: SyncContext,
+  session: HouseholdSession,
+  synchronize: () => Promise<void>,
+): { actions: MembershipActions; retryPendingLeave: () => void } {
+  const getHousehold = stores.household.getState;
+
+  const leaveTask = createSyncTask(services.clock, LEAVE_RETRY_INTERVAL_MS, async () => {
+    if (!getHousehold().isLeavePending) return;
+    const result = await session.request((client, deviceId) => client.leaveHousehold(deviceId));
+    if (result.ok || result.failure === 'notMember') {
+      await getHousehold().saveEnrolment({ isLeavePending: false });
+    }
+  });
+
+  async function joinHousehold(code: string, label: string): Promise<HouseholdResult> {
+    // A leave request that completed after the join would end the new membership.
+    await leaveTask.run();
+    if (getHousehold().isLeavePending) return { ok: false, failure: 'unavailable' };
+
+    const { level, charging } = await readBatteryStatus(services.battery);
+    const result = await session.request((client, deviceId) =>
+      client.joinHousehold(deviceId, code, { label, battery: level, charging }),
+    );
+    if (!result.ok) return result;
+    await getHousehold().saveEnrolment({
+      membership: result.value,
+      deviceLabel: label,
+      wasRemoved: false,
+    });
+    void synchronize();
+    return { ok: true, value: null };
+  }
+
+  async function createHousehold(label: string): Promise<HouseholdResult> {
+    const result = await session.request((client, deviceId) => client.createHousehold(deviceId));
+    return result.ok ? joinHousehold(result.value.code, label) : result;
+  }
+
+  async function renameDevice(label: string): Promise<void> {
+    await getHousehold().saveEnrolment({ deviceLabel: label });
+    void synchronize();
+  }
+
+  async function removeMember(memberId: string): Promise<HouseholdResult> {
+    const result = await session.requestAsMember((client, deviceId, householdId) =>
+      client.removeMember(deviceId, householdId, memberId),
+    );
+    if (result.ok) {
+      const members = getHousehold().members.filter((member) => member.memberId !== memberId);
+      getHousehold().setMembers(members, { shouldPersist: true });
+      void synchronize();
+    }
+    return result;
+  }
+
+  async function leaveHousehold(): Promise<void> {
+    await getHousehold().saveEnrolment({ membership: null, isLeavePending: true });
+    void leaveTask.run();
+  }
+
+  function retryPendingLeave(): void {
+    if (getHousehold().isLeavePending) leaveTask.runIfDue();
+  }
+
+  return {
+    actions: { createHousehold, joinHousehold, renameDevice, removeMember, leaveHousehold },
+    retryPendingLeave,
+  };
+}

@@ -1,0 +1,135 @@
+import * as z from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import {
+  applyAlertTrigger,
+  incomingAlertSchema,
+  type AlertTrigger,
+} from '../domain/household/incomingAlert';
+import { memberSchema, type Member } from '../domain/household/member';
+import { membershipSchema, type EscalationStatus } from '../domain/household/membership';
+import { createSerialQueue } from './storage/serialQueue';
+import type { VersionedStorage } from './storage/versionedStorage';
+
+const ENROLMENT_KEY = 'household';
+const MEMBERS_KEY = 'householdMembers';
+const ALERT_KEY = 'incomingAlert';
+const MAX_FIRED_TRIGGER_COUNT = 100;
+
+const enrolmentSchema = z.object({
+  membership: membershipSchema.nullable(),
+  /** This phone's name. Kept after leaving, to prefill the next join. */
+  deviceLabel: z.string(),
+  /** True after leaving, until the backend has accepted the request. */
+  isLeavePending: z.boolean(),
+  /** True after another member removed this phone, until it joins again or the notice is closed. */
+  wasRemoved: z.boolean(),
+});
+type Enrolment = z.infer<typeof enrolmentSchema>;
+
+const alertStateSchema = z.object({
+  incomingAlert: incomingAlertSchema.nullable(),
+  /** Newest first. */
+  firedTriggerIds: z.array(z.string()),
+});
+type AlertState = z.infer<typeof alertStateSchema>;
+
+interface HouseholdState extends Enrolment, AlertState {
+  /** The last-known list, including this phone. Empty until the first fetch. */
+  members: Member[];
+  /** The outcome of the latest member fetch since launch. */
+  connection: 'unknown' | 'online' | 'offline';
+  /** Null unless this phone's alert is escalated. */
+  escalationStatus: EscalationStatus | null;
+  load: () => Promise<void>;
+  /** Rejects when the write fails, and then leaves the state unchanged. */
+  saveEnrolment: (changes: Partial<Enrolment>) => Promise<void>;
+  markRemoved: () => void;
+  setMembers: (members: Member[], options: { shouldPersist: boolean }) => void;
+  /** Does nothing when `trigger` has fired before. */
+  fireAlert: (trigger: AlertTrigger, now: number) => void;
+  clearAlert: () => void;
+}
+
+export type HouseholdStore = StoreApi<HouseholdState>;
+
+const EMPTY_ENROLMENT: Enrolment = {
+  membership: null,
+  deviceLabel: '',
+  isLeavePending: false,
+  wasRemoved: false,
+};
+
+export function createHouseholdStore(storage: VersionedStorage): HouseholdStore {
+  const enqueue = createSerialQueue();
+
+  /** For changes that must take effect even when storage fails or hangs. */
+  function writeInBackground(key: string, value: unknown): void {
+    void Promise.allSettled([storage.write(key, value)]);
+  }
+
+  return createStore<HouseholdState>((set, get) => {
+    function clearMembers(): void {
+      set({ members: [], connection: 'unknown' });
+      writeInBackground(MEMBERS_KEY, []);
+    }
+
+    function setAlertState(alertState: AlertState): void {
+      writeInBackground(ALERT_KEY, alertState);
+      set(alertState);
+    }
+
+    return {
+      ...EMPTY_ENROLMENT,
+      members: [],
+      connection: 'unknown',
+      escalationStatus: null,
+      incomingAlert: null,
+      firedTriggerIds: [],
+
+      load: async () => {
+        const [enrolment, members, alertState] = await Promise.all([
+          storage.read(ENROLMENT_KEY, enrolmentSchema),
+          storage.read(MEMBERS_KEY, z.array(memberSchema)),
+          storage.read(ALERT_KEY, alertStateSchema),
+        ]);
+        set({
+          ...enrolment.value,
+          ...alertState.value,
+          members: enrolment.value?.membership ? (members.value ?? []) : [],
+        });
+      },
+
+      saveEnrolment: (changes) =>
+        enqueue(async () => {
+          await storage.write(ENROLMENT_KEY, enrolmentSchema.parse({ ...get(), ...changes }));
+          set(changes);
+          if (changes.membership !== undefined) clearMembers();
+        }),
+
+      markRemoved: () => {
+        set({ membership: null, wasRemoved: true });
+        writeInBackground(ENROLMENT_KEY, enrolmentSchema.parse(get()));
+        clearMembers();
+      },
+
+      setMembers: (members, { shouldPersist }) => {
+        set({ members });
+        if (shouldPersist) writeInBackground(MEMBERS_KEY, members);
+      },
+
+      fireAlert: (trigger, now) => {
+        const { incomingAlert, firedTriggerIds } = get();
+        if (firedTriggerIds.includes(trigger.id)) return;
+        setAlertState({
+          incomingAlert: applyAlertTrigger(incomingAlert, trigger, now),
+          firedTriggerIds: [trigger.id, ...firedTriggerIds].slice(0, MAX_FIRED_TRIGGER_COUNT),
+        });
+      },
+
+      clearAlert: () => {
+        setAlertState({ incomingAlert: null, firedTriggerIds: get().firedTriggerIds });
+      },
+    };
+  });
+}
