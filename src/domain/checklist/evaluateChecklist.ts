@@ -1,0 +1,149 @@
+import type { InsulinCount } from '../insulin/insulinCount';
+import type { Profile } from '../settings/profile';
+import type { Settings } from '../settings/settings';
+import type { Supplies } from '../supplies/supplies';
+import { evaluateChangeDue } from './changeChecks';
+import type { CheckKey, CheckOutcome, CheckRow } from './checkRow';
+import { isFailureConfirmed, isSoundConfirmed, type Confirmations } from './confirmations';
+import type { DeviceStatus } from './deviceStatus';
+import { evaluateCharging, evaluateSecondCarer, type HouseholdStatus } from './householdChecks';
+import { evaluateInsulin, evaluatePumpReading } from './insulinChecks';
+import { evaluateBackground, evaluateNotifications } from './permissionChecks';
+import { evaluateReadings, type ReadingsStatus } from './readingsCheck';
+import { evaluateSilentMode, evaluateVolume } from './soundChecks';
+
+export interface ChecklistInput {
+  now: number;
+  role: Profile['role'];
+  settings: Settings;
+  supplies: Supplies;
+  insulinCount: InsulinCount;
+  device: DeviceStatus;
+  glucose: ReadingsStatus;
+  /** Null when this phone has not joined a household. */
+  household: HouseholdStatus | null;
+  /** True until this run's first request to the glucose source has completed. */
+  isAwaitingReadings: boolean;
+  /** True until this run's first request for the member list has completed. */
+  isAwaitingMembers: boolean;
+  confirmations: Confirmations;
+}
+
+interface Check {
+  key: CheckKey;
+  title: string;
+  /** Returns null when the row is hidden. */
+  evaluate: (input: ChecklistInput) => CheckOutcome | null;
+}
+
+const INSULIN_CHECK: Check = {
+  key: 'insulin',
+  title: 'Insulin for tonight',
+  evaluate: ({ insulinCount, settings }) => evaluateInsulin(insulinCount, settings.minInsulinU),
+};
+
+const PHONE_CHECKS: Check[] = [
+  {
+    key: 'charging',
+    title: 'All phones charging',
+    evaluate: ({ device, household, now }) => evaluateCharging(device.battery, household, now),
+  },
+  {
+    key: 'silentMode',
+    title: 'Not on silent',
+    evaluate: ({ device, confirmations, now }) =>
+      evaluateSilentMode(device, isSoundConfirmed(confirmations.sound, device, now)),
+  },
+  {
+    key: 'volume',
+    title: 'Volume',
+    evaluate: ({ device, settings }) => evaluateVolume(device.volume, settings.minVolume),
+  },
+  {
+    key: 'notifications',
+    title: 'Notifications',
+    evaluate: ({ device }) => evaluateNotifications(device.notificationPermission),
+  },
+  {
+    key: 'background',
+    title: 'Runs in background',
+    evaluate: ({ device }) => evaluateBackground(device.backgroundExemption),
+  },
+];
+
+const SUPPLY_CHECKS: Check[] = [
+  {
+    key: 'pumpReading',
+    title: 'Pump reading is recent',
+    evaluate: ({ insulinCount, now }) => evaluatePumpReading(insulinCount.snapshot, now),
+  },
+  {
+    key: 'sensor',
+    title: 'Sensor',
+    evaluate: ({ supplies, now }) => evaluateChangeDue('sensor', supplies, now),
+  },
+  {
+    key: 'pump',
+    title: 'Pump',
+    evaluate: ({ supplies, now }) => evaluateChangeDue('pump', supplies, now),
+  },
+];
+
+const MONITORING_CHECKS: Check[] = [
+  {
+    key: 'readings',
+    title: 'Readings arriving',
+    evaluate: ({ glucose, settings, now }) => evaluateReadings(glucose, settings, now),
+  },
+  {
+    key: 'secondCarer',
+    title: 'Second carer',
+    evaluate: ({ household, now }) => evaluateSecondCarer(household, now),
+  },
+];
+
+const CHECKS_BY_ROLE: Record<Profile['role'], Check[]> = {
+  primary: [INSULIN_CHECK, ...PHONE_CHECKS, ...SUPPLY_CHECKS, ...MONITORING_CHECKS],
+  second: PHONE_CHECKS,
+};
+
+const CHECKING_OUTCOME: CheckOutcome = {
+  status: 'checking',
+  detail: 'Checking…',
+  hint: null,
+  fixAction: null,
+  causeKey: null,
+};
+
+/**
+ * A known failure stays visible during a request. Missing or stale readings are not one unless a
+ * request has failed, because nothing polls the source between nights.
+ */
+function isAwaitingResponse(row: CheckRow, input: ChecklistInput): boolean {
+  switch (row.key) {
+    case 'readings':
+      return (
+        input.isAwaitingReadings &&
+        (row.status !== 'fail' || input.glucose.lastFetchFailure === null)
+      );
+    case 'charging':
+    case 'secondCarer':
+      return input.isAwaitingMembers && input.household !== null && row.status !== 'fail';
+    default:
+      return false;
+  }
+}
+
+/** Returns the visible rows in display order. */
+export function evaluateChecklist(input: ChecklistInput): CheckRow[] {
+  return CHECKS_BY_ROLE[input.role].flatMap(({ key, title, evaluate }): CheckRow[] => {
+    const outcome = evaluate(input);
+    if (outcome === null) return [];
+
+    const row = { key, title, ...outcome };
+    if (isFailureConfirmed(row, input.confirmations, input.now)) {
+      return [{ ...row, status: 'confirmed' }];
+    }
+    return [isAwaitingResponse(row, input) ? { ...row, ...CHECKING_OUTCOME } : row];
+  });
+}
