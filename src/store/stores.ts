@@ -1,4 +1,5 @@
 import type { DeviceServices } from '../services/deviceServices';
+import { createDeviceStatusStore, type DeviceStatusStore } from './deviceStatusStore';
 import { createHistoryStore, type HistoryStore } from './historyStore';
 import { createHouseholdStore, type HouseholdStore } from './householdStore';
 import { createNightsStore, type NightsStore } from './nightsStore';
@@ -17,6 +18,7 @@ export interface Stores {
   nights: NightsStore;
   history: HistoryStore;
   household: HouseholdStore;
+  deviceStatus: DeviceStatusStore;
 }
 
 export function createStores(services: DeviceServices): Stores {
@@ -36,6 +38,7 @@ export function createStores(services: DeviceServices): Stores {
     nights,
     history,
     household: createHouseholdStore(storage),
+    deviceStatus: createDeviceStatusStore(services),
   };
 }
 
