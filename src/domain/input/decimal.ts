@@ -15,11 +15,10 @@ export function parseDecimal(text: string): number | null {
 
 /** Returns a schema from a text field's value to a number. Add limits with `.pipe` or `.refine`. */
 export function createDecimalFieldSchema(emptyMessage: string): z.ZodType<number, string> {
-  return z.string().transform((text, context) => {
-    const value = parseDecimal(text);
-    if (value !== null) return value;
-    const message = text.trim() === '' ? emptyMessage : 'Enter a number, such as 4 or 4.5.';
-    context.addIssue({ code: 'custom', message });
-    return z.NEVER;
-  });
+  return z
+    .string()
+    .trim()
+    .min(1, emptyMessage)
+    .transform(parseDecimal)
+    .pipe(z.number('Enter a number, such as 4 or 4.5.'));
 }

@@ -57,6 +57,7 @@ export function createRecordCollection<Item>(
   /** `record` is null when the stored value is unreadable. */
   const entriesById = new Map<string, { key: string; record: Item | null }>();
   let unloadedKeys: string[] = [];
+  /** Keys that may hold a copy of a record other than its current one. */
   const supersededKeys = new Set<string>();
 
   function createKey(at: number, id: string): string {
@@ -65,6 +66,11 @@ export function createRecordCollection<Item>(
 
   function parseKeyTime(key: string): number {
     return Number(key.slice(timeStartIndex, idStartIndex - 1));
+  }
+
+  function filterKeysById(keys: Iterable<string>, id: string): string[] {
+    const suffix = `:${id}`;
+    return [...keys].filter((key) => key.endsWith(suffix));
   }
 
   function publishContents(): void {
@@ -135,9 +141,13 @@ export function createRecordCollection<Item>(
         const recordKey = createKey(options.getRecordTime(record), id);
         const key = entry && entry.key > recordKey ? entry.key : recordKey;
 
+        // A write that times out may still complete, so the key is tracked until it is committed.
+        if (key !== entry?.key) supersededKeys.add(key);
         await storage.write(key, record);
+        if (entry) supersededKeys.add(entry.key);
+        supersededKeys.delete(key);
         entriesById.set(id, { key, record });
-        if (entry && entry.key !== key) discardKey(entry.key);
+        filterKeysById(supersededKeys, id).forEach(discardKey);
         publishContents();
       }),
 
@@ -146,8 +156,7 @@ export function createRecordCollection<Item>(
         const entry = entriesById.get(id);
         if (!entry) return;
         // Superseded copies go first, or an interrupted removal would bring one of them back.
-        const suffix = `:${id}`;
-        const copyKeys = [...supersededKeys, ...unloadedKeys].filter((key) => key.endsWith(suffix));
+        const copyKeys = filterKeysById([...supersededKeys, ...unloadedKeys], id);
         await Promise.all(copyKeys.map(removeSupersededKey));
         await storage.remove(entry.key);
         entriesById.delete(id);
