@@ -30,6 +30,15 @@ type HttpResult = { ok: true; response: HttpResponse } | { ok: false; failure: H
 
 const redirectInfoSchema = z.object({ responseURL: z.url() });
 
+function parseBody(text: string): unknown {
+  try {
+    // trim also removes a byte order mark.
+    return JSON.parse(text.trim());
+  } catch {
+    return text;
+  }
+}
+
 /**
  * Sends one uncached request. Resolves with `ok: true` for every HTTP status. Never rejects, so no
  * caller can log an axios error, which holds the credential headers.
@@ -47,11 +56,12 @@ export async function sendHttpRequest(request: HttpRequest): Promise<HttpResult>
   // timers can pause in the background on Android.
   const deadlineTimer = setTimeout(() => abortRequest('timeout'), timeoutMs);
   try {
-    const response = await axios.request<unknown>({
+    const response = await axios.request<string>({
       method,
       url,
       data: body,
       headers: { 'Cache-Control': 'no-cache, no-store', ...headers },
+      responseType: 'text',
       timeout: timeoutMs,
       signal: controller.signal,
       transitional: { clarifyTimeoutError: true },
@@ -61,8 +71,14 @@ export async function sendHttpRequest(request: HttpRequest): Promise<HttpResult>
         if (Math.max(loaded, total) > MAX_RESPONSE_BYTES) abortRequest('tooLarge');
       },
     });
+    // Progress events can count compressed bytes.
+    if (response.data.length > MAX_RESPONSE_BYTES) return { ok: false, failure: 'tooLarge' };
+
     const finalUrl = redirectInfoSchema.safeParse(response.request).data?.responseURL ?? url;
-    return { ok: true, response: { status: response.status, body: response.data, finalUrl } };
+    return {
+      ok: true,
+      response: { status: response.status, body: parseBody(response.data), finalUrl },
+    };
   } catch (error) {
     const isNativeTimeout = isAxiosError(error) && error.code === AxiosError.ETIMEDOUT;
     return { ok: false, failure: isNativeTimeout ? 'timeout' : failure };
