@@ -2,6 +2,7 @@ import type { DeviceServices } from '../services/deviceServices';
 import { createDeviceStatusStore, type DeviceStatusStore } from './deviceStatusStore';
 import { createHistoryStore, type HistoryStore } from './historyStore';
 import { createHouseholdStore, type HouseholdStore } from './householdStore';
+import { createMonitorStore, type MonitorStore } from './monitorStore';
 import { createNightsStore, type NightsStore } from './nightsStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { createVersionedStorage, type VersionedStorage } from './storage/versionedStorage';
@@ -17,6 +18,7 @@ export interface Stores {
   treatments: TreatmentsStore;
   nights: NightsStore;
   history: HistoryStore;
+  monitor: MonitorStore;
   household: HouseholdStore;
   deviceStatus: DeviceStatusStore;
 }
@@ -37,6 +39,7 @@ export function createStores(services: DeviceServices): Stores {
     treatments,
     nights,
     history,
+    monitor: createMonitorStore(storage),
     household: createHouseholdStore(storage),
     deviceStatus: createDeviceStatusStore(services),
   };
@@ -46,6 +49,7 @@ export function createStores(services: DeviceServices): Stores {
 export async function loadStores(stores: Stores): Promise<void> {
   await Promise.all([
     stores.settings.getState().load(),
+    stores.monitor.getState().load(),
     stores.household.getState().load(),
     // Loads the treatments and nights too, since the snapshot decides how many are needed.
     stores.supplies.getState().load(),

@@ -1,0 +1,211 @@
+import { type AlertReason, alertReasonSchema } from '../domain/alerts/alertReason';
+import { getDefaultSnoozeMin, snoozeAlert } from '../domain/alerts/snooze';
+import type { CheckResult } from '../domain/checklist/checkResult';
+import { SECOND_MS } from '../domain/time/durations';
+import type { Unsubscribe } from '../services/deviceServices';
+import type { Services } from '../services/services';
+import type { Stores } from '../store/stores';
+import { callWithFallback, runGuarded } from './guardedCalls';
+import { createMonitorLoop } from './monitorLoop';
+import { createDeviceOutputs } from './outputs/deviceOutputs';
+import { getNotificationContent } from './outputs/notificationContent';
+import { createRinger } from './ringer';
+import { createTestSound } from './testSound';
+import { applyAlertState, enterNight, leaveNight } from './transitions';
+
+const TICK_INTERVAL_MS = SECOND_MS;
+
+interface MonitorDependencies {
+  services: Services;
+  stores: Stores;
+  /** Called on each tick, after the alarm outputs. An exception from it is logged and ignored. */
+  onTick: () => void;
+}
+
+/** Synchronous actions take effect at once. A failed write sets the store's `hasSaveFailed`. */
+export interface Monitor {
+  /** Resumes the stored night or standby and starts ticking. Call after loadStores. Idempotent. */
+  start: () => void;
+  /** Stops ticking for good and leaves the device as it is. It does not end the night. */
+  stop: () => void;
+  /** Starts a night. During a night it only replaces the stored `checklist`. */
+  startNight: (checklist: CheckResult[]) => void;
+  /** Does nothing during a night. */
+  startStandby: () => void;
+  /** Ends the night or standby. */
+  endNight: () => void;
+  /** `reason` is the one that the carer saw. `durationMin` defaults to getDefaultSnoozeMin. */
+  snooze: (reason: AlertReason, durationMin?: number) => void;
+  dismissGapNotice: () => void;
+  /** Plays the real ramp. Does nothing while a real alert rings. */
+  startPreview: () => void;
+  stopPreview: () => void;
+  /** Resolves after a few seconds of the tone at the system volume. Rejects when it cannot play. */
+  playTestSound: () => Promise<void>;
+  /** Polls the source in any mode. Resolves within 10 s and never rejects. */
+  refreshReadings: () => Promise<void>;
+  /** Starts the monitor, polls once, evaluates and notifies audibly. Call after loadStores. */
+  runBackgroundCycle: () => Promise<void>;
+}
+
+export function createMonitor({ services, stores, onTick }: MonitorDependencies): Monitor {
+  const { getState } = stores.monitor;
+  const ringer = createRinger(stores);
+  const outputs = createDeviceOutputs(services, tick);
+  const loop = createMonitorLoop({
+    services,
+    stores,
+    onPollComplete: refresh,
+    onClockChange: ringer.shiftRamps,
+  });
+  const testSound = createTestSound({
+    onChange: refresh,
+    isToneFailing: () => outputs.isToneFailing(services.clock.getTime()),
+  });
+  let status: 'created' | 'running' | 'stopped' = 'created';
+  const earlySnoozeReasons: AlertReason[] = [];
+  // Subscribes before start(), because a tap on the Snooze action can be what launched the app.
+  const subscriptions: Unsubscribe[] = [];
+  runGuarded(() =>
+    subscriptions.push(services.notifications.subscribeToSnooze(handleSnoozeAction)),
+  );
+
+  function updateOutputs(forcesAudibleNotification: boolean): void {
+    const now = services.clock.getTime();
+    const { mode, readings, update } = getState();
+    const { minVolume, unit } = stores.settings.getState().settings;
+    const { ringing, alarmVolume } = ringer.updateStatus(now);
+    const targets = {
+      cycleStartedAt: mode === 'off' ? null : loop.getCycleStartedAt(),
+      alarmVolume,
+      minVolume,
+      isTestSoundActive: testSound.isActive(),
+      notification: getNotificationContent(ringing, readings, unit),
+      forcesAudibleNotification,
+    };
+    update({ ringing, ...outputs.applyTargets(targets, now) });
+  }
+
+  function refresh(): void {
+    if (status !== 'running') return;
+    runGuarded(loop.advance);
+    runGuarded(() => updateOutputs(false));
+  }
+
+  function tick(): void {
+    refresh();
+    if (status === 'running') runGuarded(onTick);
+  }
+
+  /** Wraps `action` so that it sees the synchronized clock and its effects are applied at once. */
+  function createAction<Args extends unknown[]>(
+    action: (now: number, ...args: Args) => void,
+  ): (...args: Args) => void {
+    return (...args) => {
+      action(loop.syncClock(), ...args);
+      refresh();
+    };
+  }
+
+  function applySnooze(now: number, reason: AlertReason, durationMin?: number): void {
+    const state = getState();
+    const { night, readings } = state;
+    const { settings } = stores.settings.getState();
+    const request = {
+      reason,
+      durationMin: durationMin ?? getDefaultSnoozeMin(reason, { readings, settings }),
+    };
+    const alertState = snoozeAlert(state.alertState, request, { readings, now });
+    if (night === null || alertState === state.alertState) return;
+    loop.commitChanges(applyAlertState(state, night, alertState, now));
+  }
+
+  const snooze = createAction(applySnooze);
+
+  function handleSnoozeAction(snoozeReason: string): void {
+    const { data: reason } = alertReasonSchema.safeParse(snoozeReason);
+    if (reason === undefined) return;
+    if (status === 'created') earlySnoozeReasons.push(reason);
+    else snooze(reason);
+  }
+
+  function startNight(now: number, checklist: CheckResult[]): void {
+    const { night } = getState();
+    if (night) {
+      loop.commitChanges({ night: { ...night, checklist } });
+      return;
+    }
+    const id = callWithFallback(() => services.crypto.createUuid(), String(now));
+    loop.commitChanges(
+      enterNight({ id, startedAt: now, endedAt: null, checklist, alerts: [], gaps: [] }),
+    );
+    loop.restartCycle(now);
+  }
+
+  function startStandby(now: number): void {
+    if (getState().mode !== 'off') return;
+    loop.commitChanges({ mode: 'standby' });
+    loop.restartCycle(now);
+  }
+
+  function subscribeToChanges(): void {
+    subscriptions.push(
+      stores.settings.subscribe(({ source, sourceToken }, previous) => {
+        if (source !== previous.source || sourceToken !== previous.sourceToken) {
+          void loop.startPoll();
+        }
+        refresh();
+      }),
+      stores.household.subscribe(({ incomingAlert }, previous) => {
+        if (incomingAlert !== previous.incomingAlert) refresh();
+      }),
+    );
+    subscriptions.push(
+      services.lifecycle.subscribeToForeground(() => {
+        outputs.invalidateScreen();
+        tick();
+      }),
+    );
+  }
+
+  function start(): void {
+    if (status !== 'created') return;
+    status = 'running';
+    const timer = setInterval(tick, TICK_INTERVAL_MS);
+    subscriptions.push(() => clearInterval(timer));
+    runGuarded(loop.resume);
+    earlySnoozeReasons.forEach((reason) => applySnooze(loop.syncClock(), reason));
+    runGuarded(subscribeToChanges);
+    refresh();
+  }
+
+  function stop(): void {
+    status = 'stopped';
+    subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
+  }
+
+  async function runBackgroundCycle(): Promise<void> {
+    start();
+    tick();
+    if (getState().mode === 'off') return;
+    if (getState().mode === 'monitoring') await loop.joinPoll();
+    // The system can suspend the app as soon as this resolves, before the ramp reaches its sound.
+    runGuarded(() => updateOutputs(true));
+    await Promise.all([outputs.waitForNotification(), loop.saveState()]);
+  }
+
+  return {
+    start,
+    stop,
+    startNight: createAction(startNight),
+    startStandby: createAction(startStandby),
+    endNight: createAction((now) => loop.commitChanges(leaveNight(getState(), now))),
+    snooze,
+    dismissGapNotice: () => loop.commitChanges({ gapNotice: null }),
+    startPreview: createAction(ringer.startPreview),
+    stopPreview: createAction(ringer.stopPreview),
+    playTestSound: testSound.play,
+    refreshReadings: loop.joinPoll,
+    runBackgroundCycle,
+  };
+}

@@ -1,0 +1,103 @@
+import { SECOND_MS } from '../../domain/time/durations';
+import type { DeviceServices } from '../../services/deviceServices';
+import { callWithTimeout } from '../guardedCalls';
+import type { NotificationContent } from './notificationContent';
+import { createNotificationOutput } from './notificationOutput';
+import { createSyncedOutput } from './syncedOutput';
+import { createSystemVolumeOutput } from './systemVolumeOutput';
+import { createToneOutput } from './toneOutput';
+
+const FULL_BRIGHTNESS = 1;
+const MIN_BRIGHTNESS = 0.01;
+const TEST_SOUND_VOLUME = 1;
+const NOTIFICATION_TIMEOUT_MS = 5 * SECOND_MS;
+
+interface OutputTargets {
+  /** The start of the current poll cycle in a night or on standby, otherwise null. */
+  cycleStartedAt: number | null;
+  /** 0 in the silent stage of a ramp; null when nothing rings. */
+  alarmVolume: number | null;
+  minVolume: number;
+  isTestSoundActive: boolean;
+  notification: NotificationContent | null;
+  /** Makes the notification audible even when the tone plays or is not due yet. */
+  forcesAudibleNotification: boolean;
+}
+
+interface DeviceOutputs {
+  /** Drives every output towards `targets`. Never throws, and waits for no service. */
+  applyTargets: (targets: OutputTargets, now: number) => { isSoundFailing: boolean };
+  /** A recreated Android activity loses its brightness and keep-awake flag. */
+  invalidateScreen: () => void;
+  isToneFailing: (now: number) => boolean;
+  waitForNotification: () => Promise<void>;
+}
+
+function getBrightness({ alarmVolume, cycleStartedAt }: OutputTargets): number | null {
+  if (alarmVolume !== null) return FULL_BRIGHTNESS;
+  return cycleStartedAt === null ? null : MIN_BRIGHTNESS;
+}
+
+/** The background service calls `onBackgroundTick` on its native events. */
+export function createDeviceOutputs(
+  services: DeviceServices,
+  onBackgroundTick: () => void,
+): DeviceOutputs {
+  const { screen, background, notifications } = services;
+  const tone = createToneOutput(services.audio);
+  const systemVolume = createSystemVolumeOutput(services.volume);
+  const notification = createNotificationOutput(notifications);
+  const brightness = createSyncedOutput<number | null>(
+    (value) => (value === null ? screen.restoreBrightness() : screen.setBrightness(value)),
+    null,
+  );
+  const keepAwake = createSyncedOutput<boolean>(
+    (isActive) => (isActive ? screen.activateKeepAwake() : screen.deactivateKeepAwake()),
+    false,
+  );
+  // These two outlive the process, so they have no initial value and each launch resets them.
+  const backgroundService = createSyncedOutput<boolean>((isActive) =>
+    isActive ? background.start(onBackgroundTick) : background.stop(),
+  );
+  const watchdog = createSyncedOutput<number | null>((cycleStartedAt) =>
+    cycleStartedAt === null ? notifications.cancelWatchdog() : notifications.scheduleWatchdog(),
+  );
+
+  function applySound(targets: OutputTargets, now: number): boolean {
+    const alarmVolume = targets.alarmVolume ?? 0;
+    const isAlarmSounding = alarmVolume > 0;
+    const testVolume = targets.isTestSoundActive ? TEST_SOUND_VOLUME : 0;
+    tone.setVolume(isAlarmSounding ? alarmVolume : testVolume, now);
+    systemVolume.setMinVolume(isAlarmSounding ? targets.minVolume : null);
+    return isAlarmSounding && (tone.isFailing(now) || systemVolume.isFailing());
+  }
+
+  function applyTargets(targets: OutputTargets, now: number): { isSoundFailing: boolean } {
+    const isSoundFailing = applySound(targets, now);
+    const isAudible = isSoundFailing || targets.forcesAudibleNotification;
+    notification.setContent(targets.notification, isAudible, now);
+
+    const isActive = targets.cycleStartedAt !== null || targets.alarmVolume !== null;
+    brightness.setValue(getBrightness(targets));
+    keepAwake.setValue(isActive);
+    watchdog.setValue(targets.cycleStartedAt);
+
+    // A paused Android app runs no timers, so even a test sound needs the service in order to end.
+    const needsTimers = isActive || targets.isTestSoundActive;
+    // Each start restarts whichever background mechanism has stopped.
+    if (needsTimers) backgroundService.invalidate();
+    backgroundService.setValue(needsTimers);
+    return { isSoundFailing };
+  }
+
+  return {
+    applyTargets,
+    invalidateScreen: () => {
+      brightness.invalidate();
+      keepAwake.invalidate();
+    },
+    isToneFailing: tone.isFailing,
+    waitForNotification: () =>
+      callWithTimeout(notification.waitUntilApplied, NOTIFICATION_TIMEOUT_MS, undefined),
+  };
+}
