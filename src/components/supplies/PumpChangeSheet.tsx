@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+
+import { formatInsulinAmount, formatInsulinUnits } from '../../domain/insulin/insulinUnits';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useSupplies } from '../../hooks/useSupplies';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+import { NumberField } from '../NumberField';
+import { Sheet, SheetBody } from '../Sheet';
+import { SAVE_FAILED_MESSAGE } from '../toast';
+import { usePumpUnitsForm } from './usePumpUnitsForm';
+import { useSupplySave } from './useSupplySave';
+
+interface PumpChangeSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function PumpChangeSheet({ isOpen, onClose }: PumpChangeSheetProps): ReactElement {
+  return (
+    <Sheet isOpen={isOpen} title="Pump change" onClose={onClose}>
+      <PumpChangeForm onSaved={onClose} />
+    </Sheet>
+  );
+}
+
+function PumpChangeForm({ onSaved }: { onSaved: () => void }): ReactElement {
+  const { recordPumpChange } = useRuntime().stores.supplies.getState();
+  const { reservoirU } = useSupplies();
+  const { fieldProps, submitForm } = usePumpUnitsForm(formatInsulinAmount(reservoirU));
+  const { status, saveChange } = useSupplySave(onSaved);
+
+  function saveRefill(insulinU: number): Promise<void> {
+    const message = `Pump changed. Insulin left: ${formatInsulinUnits(insulinU)}`;
+    return saveChange(() => recordPumpChange(insulinU), message);
+  }
+
+  function saveSiteChange(): void {
+    void saveChange(() => recordPumpChange(null), 'Site changed. The count stays the same.');
+  }
+
+  return (
+    <SheetBody
+      footer={
+        <>
+          {status === 'failed' && <Notice status="fail" title={SAVE_FAILED_MESSAGE} />}
+          <Button
+            label="Save pump change"
+            isLoading={status === 'saving'}
+            onPress={() => submitForm(saveRefill)}
+          />
+          <Button label="Site only, same insulin" variant="secondary" onPress={saveSiteChange} />
+        </>
+      }
+    >
+      <AppText color="textSecondary">
+        How much insulin is in the pump now? The count starts again from this number.
+      </AppText>
+      <NumberField
+        {...fieldProps}
+        label="Units in the pump"
+        hint={`A full reservoir holds ${formatInsulinUnits(reservoirU)}. Lower it if you filled less.`}
+      />
+    </SheetBody>
+  );
+}
