@@ -65,3 +65,9 @@ test('is detected as a Nightscout site at its root', async () => {
 
   expect(result.source).toEqual({ kind: 'nightscout', url: server.url });
 });
+
+test('is unreachable after close', async () => {
+  await server.close();
+
+  expect(await fetchFeed('first')).toEqual({ ok: false, failure: 'unreachable' });
+});
