@@ -11,12 +11,12 @@ import { membershipSchema, type EscalationStatus } from '../domain/household/mem
 import { createSerialQueue } from './storage/serialQueue';
 import type { VersionedStorage } from './storage/versionedStorage';
 
-const ENROLMENT_KEY = 'household';
+const ENROLLMENT_KEY = 'household';
 const MEMBERS_KEY = 'householdMembers';
 const ALERT_KEY = 'incomingAlert';
 const MAX_FIRED_TRIGGER_COUNT = 100;
 
-const enrolmentSchema = z.object({
+const enrollmentSchema = z.object({
   membership: membershipSchema.nullable(),
   /** This phone's name. Kept after leaving, to prefill the next join. */
   deviceLabel: z.string(),
@@ -25,7 +25,7 @@ const enrolmentSchema = z.object({
   /** True after another member removed this phone, until it joins again or the notice is closed. */
   wasRemoved: z.boolean(),
 });
-type Enrolment = z.infer<typeof enrolmentSchema>;
+type Enrollment = z.infer<typeof enrollmentSchema>;
 
 const alertStateSchema = z.object({
   incomingAlert: incomingAlertSchema.nullable(),
@@ -34,7 +34,7 @@ const alertStateSchema = z.object({
 });
 type AlertState = z.infer<typeof alertStateSchema>;
 
-interface HouseholdState extends Enrolment, AlertState {
+interface HouseholdState extends Enrollment, AlertState {
   /** The last-known list, including this phone. Empty until the first fetch. */
   members: Member[];
   /** The outcome of the latest member fetch since launch. */
@@ -43,7 +43,7 @@ interface HouseholdState extends Enrolment, AlertState {
   escalationStatus: EscalationStatus | null;
   load: () => Promise<void>;
   /** Rejects when the write fails, and then leaves the state unchanged. */
-  saveEnrolment: (changes: Partial<Enrolment>) => Promise<void>;
+  saveEnrollment: (changes: Partial<Enrollment>) => Promise<void>;
   markRemoved: () => void;
   setMembers: (members: Member[], options: { shouldPersist: boolean }) => void;
   /** Does nothing when `trigger` has fired before. */
@@ -53,7 +53,7 @@ interface HouseholdState extends Enrolment, AlertState {
 
 export type HouseholdStore = StoreApi<HouseholdState>;
 
-const EMPTY_ENROLMENT: Enrolment = {
+const EMPTY_ENROLLMENT: Enrollment = {
   membership: null,
   deviceLabel: '',
   isLeavePending: false,
@@ -80,7 +80,7 @@ export function createHouseholdStore(storage: VersionedStorage): HouseholdStore 
     }
 
     return {
-      ...EMPTY_ENROLMENT,
+      ...EMPTY_ENROLLMENT,
       members: [],
       connection: 'unknown',
       escalationStatus: null,
@@ -88,28 +88,28 @@ export function createHouseholdStore(storage: VersionedStorage): HouseholdStore 
       firedTriggerIds: [],
 
       load: async () => {
-        const [enrolment, members, alertState] = await Promise.all([
-          storage.read(ENROLMENT_KEY, enrolmentSchema),
+        const [enrollment, members, alertState] = await Promise.all([
+          storage.read(ENROLLMENT_KEY, enrollmentSchema),
           storage.read(MEMBERS_KEY, z.array(memberSchema)),
           storage.read(ALERT_KEY, alertStateSchema),
         ]);
         set({
-          ...enrolment.value,
+          ...enrollment.value,
           ...alertState.value,
-          members: enrolment.value?.membership ? (members.value ?? []) : [],
+          members: enrollment.value?.membership ? (members.value ?? []) : [],
         });
       },
 
-      saveEnrolment: (changes) =>
+      saveEnrollment: (changes) =>
         enqueue(async () => {
-          await storage.write(ENROLMENT_KEY, enrolmentSchema.parse({ ...get(), ...changes }));
+          await storage.write(ENROLLMENT_KEY, enrollmentSchema.parse({ ...get(), ...changes }));
           set(changes);
           if (changes.membership !== undefined) clearMembers();
         }),
 
       markRemoved: () => {
         set({ membership: null, wasRemoved: true });
-        writeInBackground(ENROLMENT_KEY, enrolmentSchema.parse(get()));
+        writeInBackground(ENROLLMENT_KEY, enrollmentSchema.parse(get()));
         clearMembers();
       },
 

@@ -57,3 +57,10 @@ export function haveMembersChanged(previous: readonly Member[], next: readonly M
     );
   return serializeMembers(previous) !== serializeMembers(next);
 }
+
+/** Returns the other phones that are running a night and were recently seen. */
+export function getWatchingMembers(members: readonly Member[], now: number): Member[] {
+  return getListeningMembers(members, now).filter(
+    (member) => member.monitoringState === 'monitoring',
+  );
+}

@@ -1,7 +1,7 @@
 import { createRemovedTrigger } from '../../domain/household/incomingAlert';
 import { SECOND_MS } from '../../domain/time/durations';
-import { callWithFallback } from '../../services/callWithFallback';
 import type { HouseholdClient, HouseholdResult } from '../../services/householdClient';
+import { callWithTimeout } from '../guardedCalls';
 import { createDeviceIdLoader } from './deviceId';
 import type { SyncContext } from './syncContext';
 
@@ -32,10 +32,10 @@ export function createHouseholdSession({ services, stores }: SyncContext): House
   const request: HouseholdSession['request'] = async (send) => {
     const client = services.household;
     if (client === null) return UNAVAILABLE;
-    return callWithFallback(
+    return callWithTimeout(
       async () => send(client, await loadDeviceId()),
-      UNAVAILABLE,
       REQUEST_TIMEOUT_MS,
+      UNAVAILABLE,
     );
   };
 

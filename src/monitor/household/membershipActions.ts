@@ -6,13 +6,14 @@ import type { SyncContext } from './syncContext';
 import { createSyncTask } from './syncTask';
 
 const LEAVE_RETRY_INTERVAL_MS = MINUTE_MS;
+const SUCCESS: HouseholdResult = { ok: true, value: null };
 
 /** A backend failure is a result. An action rejects only when its storage write fails. */
 export interface MembershipActions {
   createHousehold: (label: string) => Promise<HouseholdResult>;
   joinHousehold: (code: string, label: string) => Promise<HouseholdResult>;
   /** Works offline: every state report carries the label. */
-  renameDevice: (label: string) => Promise<void>;
+  renameDevice: (label: string) => Promise<HouseholdResult>;
   removeMember: (memberId: string) => Promise<HouseholdResult>;
   /** Works offline: the request is repeated until the backend accepts it. */
   leaveHousehold: () => Promise<void>;
@@ -30,7 +31,7 @@ export function createMembershipActions(
     if (!getHousehold().isLeavePending) return;
     const result = await session.request((client, deviceId) => client.leaveHousehold(deviceId));
     if (result.ok || result.failure === 'notMember') {
-      await getHousehold().saveEnrolment({ isLeavePending: false });
+      await getHousehold().saveEnrollment({ isLeavePending: false });
     }
   });
 
@@ -44,13 +45,13 @@ export function createMembershipActions(
       client.joinHousehold(deviceId, code, { label, battery: level, charging }),
     );
     if (!result.ok) return result;
-    await getHousehold().saveEnrolment({
+    await getHousehold().saveEnrollment({
       membership: result.value,
       deviceLabel: label,
       wasRemoved: false,
     });
     void synchronize();
-    return { ok: true, value: null };
+    return SUCCESS;
   }
 
   async function createHousehold(label: string): Promise<HouseholdResult> {
@@ -58,9 +59,10 @@ export function createMembershipActions(
     return result.ok ? joinHousehold(result.value.code, label) : result;
   }
 
-  async function renameDevice(label: string): Promise<void> {
-    await getHousehold().saveEnrolment({ deviceLabel: label });
+  async function renameDevice(label: string): Promise<HouseholdResult> {
+    await getHousehold().saveEnrollment({ deviceLabel: label });
     void synchronize();
+    return SUCCESS;
   }
 
   async function removeMember(memberId: string): Promise<HouseholdResult> {
@@ -76,7 +78,7 @@ export function createMembershipActions(
   }
 
   async function leaveHousehold(): Promise<void> {
-    await getHousehold().saveEnrolment({ membership: null, isLeavePending: true });
+    await getHousehold().saveEnrollment({ membership: null, isLeavePending: true });
     void leaveTask.run();
   }
 

@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '../../domain/time/durations';
-import { callWithFallback } from '../../services/callWithFallback';
 import type { BatteryService, BatteryStatus } from '../../services/deviceServices';
+import { callWithTimeout } from '../guardedCalls';
 import type { HouseholdSession } from './householdSession';
 import type { SyncContext } from './syncContext';
 import { createSyncTask, type SyncTask } from './syncTask';
@@ -16,7 +16,7 @@ interface StateReporter extends SyncTask {
 }
 
 export function readBatteryStatus(battery: BatteryService): Promise<BatteryStatus> {
-  return callWithFallback(() => battery.getStatus(), UNKNOWN_BATTERY, BATTERY_TIMEOUT_MS);
+  return callWithTimeout(() => battery.getStatus(), BATTERY_TIMEOUT_MS, UNKNOWN_BATTERY);
 }
 
 export function createStateReporter(
