@@ -50,6 +50,18 @@ export function getDoseStatus(treatment: Treatment, snapshot: InsulinSnapshot | 
   return 'counted';
 }
 
+/** Returns the doses that were logged after `snapshot` but dated before it, and so do not count. */
+export function getBackdatedDoses(
+  treatments: readonly Treatment[],
+  snapshot: InsulinSnapshot,
+): Treatment[] {
+  return treatments.filter(
+    (treatment) =>
+      treatment.createdAt >= snapshot.enteredAt &&
+      getDoseStatus(treatment, snapshot) === 'beforeSnapshot',
+  );
+}
+
 /** Subtracts the counted doses from `snapshot`. The result is never stored and never clamped. */
 export function calculateInsulinCount({
   snapshot,

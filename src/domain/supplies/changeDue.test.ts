@@ -1,5 +1,5 @@
-import { DAY_MS } from '../time/durations';
-import { getChangeDue } from './changeDue';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/durations';
+import { formatDueDuration, getChangeDue } from './changeDue';
 
 const CHANGED_AT = Date.parse('2026-03-27T21:00:00Z');
 
@@ -19,4 +19,13 @@ test.each([
 
 test('measures the interval in elapsed time across daylight saving changes', () => {
   expect(getChangeDue(CHANGED_AT, 10, CHANGED_AT).dueAt).toBe(Date.parse('2026-04-06T21:00:00Z'));
+});
+
+test.each([
+  [0, '1 min'],
+  [42 * MINUTE_MS, '42 min'],
+  [-5.4 * HOUR_MS, '5 h'],
+  [3 * DAY_MS - MINUTE_MS, '3 days'],
+])('formats a remaining time of %d ms as %s', (remainingMs, expectedText) => {
+  expect(formatDueDuration(remainingMs)).toBe(expectedText);
 });

@@ -1,4 +1,5 @@
-import { DAY_MS } from '../time/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/durations';
+import { formatMinutes } from '../time/formatDuration';
 
 export type ChangeDue =
   | { status: 'noDate' }
@@ -21,4 +22,11 @@ export function getChangeDue(
   const remainingMs = dueAt - now;
   if (remainingMs < 0) return { status: 'overdue', dueAt, remainingMs };
   return { status: remainingMs <= DAY_MS ? 'dueSoon' : 'notDue', dueAt, remainingMs };
+}
+
+/** Formats the time until or since a change is due: whole hours from 1 h, and at least 1 min. */
+export function formatDueDuration(remainingMs: number): string {
+  const durationMs = Math.abs(remainingMs);
+  const stepMs = durationMs < HOUR_MS ? MINUTE_MS : HOUR_MS;
+  return formatMinutes((Math.max(1, Math.round(durationMs / stepMs)) * stepMs) / MINUTE_MS);
 }

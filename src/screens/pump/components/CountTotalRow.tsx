@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { STATUS_APPEARANCES } from '../../../components/statusAppearance';
+import type { KnownInsulinCount } from '../../../domain/insulin/insulinCount';
+import type { SnapshotAge } from '../../../domain/insulin/insulinSufficiency';
+import { getInsulinSufficiency } from '../../../domain/insulin/insulinSufficiency';
+import { formatInsulinUnits } from '../../../domain/insulin/insulinUnits';
+import { useSettings } from '../../../hooks/useSettings';
+import { describeSufficiency } from '../describeSufficiency';
+
+interface CountTotalRowProps {
+  count: KnownInsulinCount;
+  snapshotAge: SnapshotAge;
+}
+
+export function CountTotalRow({ count, snapshotAge }: CountTotalRowProps): ReactElement {
+  const { minInsulinU } = useSettings();
+  const sufficiency = getInsulinSufficiency(count, minInsulinU);
+  const { status, label, detail } = describeSufficiency(sufficiency, snapshotAge, minInsulinU);
+  const appearance = STATUS_APPEARANCES[status];
+  const countText = formatInsulinUnits(count.countU);
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`Left now: ${countText}. ${label}. ${detail}`}
+      className={`gap-0.5 px-4 pb-3 pt-2 ${status === 'pass' ? 'bg-tint' : appearance.fillClassName}`}
+    >
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <AppText variant="large" weight="bold">
+          Left now
+        </AppText>
+        <AppText variant="title" color={status === 'pass' ? 'accent' : appearance.color} isTabular>
+          {countText}
+        </AppText>
+      </View>
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <View className="flex-row items-center gap-1">
+          <Icon icon={appearance.icon} color={appearance.color} size={15} />
+          <AppText variant="detail" weight="bold" color={appearance.color}>
+            {label}
+          </AppText>
+        </View>
+        <AppText variant="detail" color="textSecondary" className="shrink">
+          {detail}
+        </AppText>
+      </View>
+    </View>
+  );
+}

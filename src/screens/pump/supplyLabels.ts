@@ -1,0 +1,3 @@
+import type { SupplyKind } from '../../domain/supplies/supplies';
+
+export const SUPPLY_LABELS: Record<SupplyKind, string> = { sensor: 'Sensor', pump: 'Pump' };
