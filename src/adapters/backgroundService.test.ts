@@ -1,0 +1,189 @@
+import { createAudioPlayer } from 'expo-audio';
+import { registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
+import BackgroundActions from 'react-native-background-actions';
+
+import { createMockAudioPlayer } from '../../dev/testing/mockAudioPlayer';
+import { createBackgroundService } from './backgroundService';
+import { defineBackgroundTask } from './backgroundTask';
+
+jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  registerTaskAsync: jest.fn(),
+  unregisterTaskAsync: jest.fn(),
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+}));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('react-native-background-actions', () => ({ start: jest.fn(), stop: jest.fn() }));
+jest.mock('react-native-volume-manager', () => ({}));
+
+const onTick = jest.fn();
+let player;
+let background;
+
+beforeEach(() => {
+  jest.resetAllMocks();
+  jest.useFakeTimers();
+  player = createMockAudioPlayer();
+  createAudioPlayer.mockReturnValue(player);
+  registerTaskAsync.mockResolvedValue();
+  background = createBackgroundService();
+});
+
+describe('periodic task', () => {
+  test('is registered once, under the name that was defined', async () => {
+    defineBackgroundTask(jest.fn());
+    const [taskName] = defineTask.mock.calls[0];
+
+    await background.start(onTick);
+    await background.start(onTick);
+
+    expect(registerTaskAsync.mock.calls).toEqual([[taskName, { minimumInterval: 15 }]]);
+  });
+
+  test('is registered again after a rejection', async () => {
+    registerTaskAsync.mockRejectedValueOnce(new Error('Scheduler unavailable'));
+    await expect(background.start(onTick)).rejects.toThrow('Scheduler unavailable');
+
+    await background.start(onTick);
+
+    expect(registerTaskAsync).toHaveBeenCalledTimes(2);
+  });
+
+  test('does not delay the primary mechanism while registration hangs', () => {
+    registerTaskAsync.mockReturnValue(new Promise(() => {}));
+
+    background.start(onTick);
+
+    expect(Platform.OS === 'ios' ? player.play : BackgroundActions.start).toHaveBeenCalled();
+  });
+
+  test('is unregistered on stop, including one left by a previous process', async () => {
+    await background.stop();
+
+    expect(unregisterTaskAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([
+    ['Success', () => Promise.resolve(), 1],
+    ['Failed', () => Promise.reject(new Error('Storage unavailable')), 2],
+  ])('returns %s according to the cycle', async (_name, runCycle, expectedResult) => {
+    defineBackgroundTask(runCycle);
+    const [, executeTask] = defineTask.mock.calls[0];
+
+    expect(await executeTask()).toBe(expectedResult);
+  });
+});
+
+if (Platform.OS === 'ios') {
+  describe('silent playback', () => {
+    test('loops from start', async () => {
+      await background.start(onTick);
+
+      expect(player).toMatchObject({ playing: true, loop: true });
+    });
+
+    test('restarts after an interruption', async () => {
+      await background.start(onTick);
+      player.emitStatus({ playing: false });
+
+      await background.start(onTick);
+
+      expect(player.playing).toBe(true);
+    });
+
+    test('calls onTick for each status event during playback', async () => {
+      await background.start(onTick);
+
+      player.emitStatus({ playing: true });
+      player.emitStatus({ playing: true });
+
+      expect(onTick).toHaveBeenCalledTimes(2);
+    });
+
+    test('calls onTick once for repeated paused events', async () => {
+      await background.start(onTick);
+      player.emitStatus({ playing: true });
+      onTick.mockClear();
+
+      player.emitStatus({ playing: false });
+      player.emitStatus({ playing: false });
+
+      expect(onTick).toHaveBeenCalledTimes(1);
+    });
+
+    test('ends on stop', async () => {
+      await background.start(onTick);
+
+      await background.stop();
+
+      expect(player.playing).toBe(false);
+    });
+  });
+}
+
+if (Platform.OS === 'android') {
+  describe('foreground service', () => {
+    function runHeadlessTask() {
+      const [task] = BackgroundActions.start.mock.calls[0];
+      return task();
+    }
+
+    test('starts with the specialUse type and the generated icon', async () => {
+      await background.start(onTick);
+
+      expect(BackgroundActions.start.mock.calls[0][1]).toMatchObject({
+        foregroundServiceType: ['specialUse'],
+        taskIcon: { name: 'notification_icon', type: 'drawable' },
+      });
+    });
+
+    test('starts once for concurrent calls', async () => {
+      await Promise.all([background.start(onTick), background.start(onTick)]);
+
+      expect(BackgroundActions.start).toHaveBeenCalledTimes(1);
+    });
+
+    test('is not restarted while its task runs', async () => {
+      await background.start(onTick);
+      runHeadlessTask();
+      jest.advanceTimersByTime(60_000);
+
+      await background.start(onTick);
+
+      expect(BackgroundActions.start).toHaveBeenCalledTimes(1);
+    });
+
+    test('is restarted when its task has not started within 10 s', async () => {
+      await background.start(onTick);
+      jest.advanceTimersByTime(10_000);
+
+      await background.start(onTick);
+
+      expect(BackgroundActions.start).toHaveBeenCalledTimes(2);
+    });
+
+    test('starts for the next night when the previous task started after stop', async () => {
+      await background.start(onTick);
+      await background.stop();
+      runHeadlessTask();
+
+      await background.start(onTick);
+
+      expect(BackgroundActions.start).toHaveBeenCalledTimes(2);
+    });
+
+    test('is stopped explicitly, with its task left pending', async () => {
+      const onTaskEnd = jest.fn();
+      await background.start(onTick);
+      runHeadlessTask().then(onTaskEnd);
+
+      await background.stop();
+      await jest.runAllTimersAsync();
+
+      expect(BackgroundActions.stop).toHaveBeenCalledTimes(1);
+      expect(onTaskEnd).not.toHaveBeenCalled();
+    });
+  });
+}

@@ -1,0 +1,45 @@
+import { Platform } from 'react-native';
+
+import silence from '../../assets/sounds/silence.wav';
+import type { BackgroundService } from '../services/deviceServices';
+import { registerBackgroundTask, unregisterBackgroundTask } from './backgroundTask';
+import { createForegroundService } from './foregroundService';
+import { createLoopPlayer } from './loopPlayer';
+
+/** iOS only. The system suspends an app in the background unless it is playing audio. */
+function createSilentPlayback(): BackgroundService {
+  let tickListener: (() => void) | undefined;
+  const player = createLoopPlayer(silence, () => tickListener?.());
+
+  return {
+    start: (onTick) => {
+      tickListener = onTick;
+      return player.play(1);
+    },
+    stop: player.stop,
+  };
+}
+
+export function createBackgroundService(): BackgroundService {
+  const keepAlive = Platform.OS === 'ios' ? createSilentPlayback() : createForegroundService();
+  let registration: Promise<void> | null = null;
+
+  function registerTaskOnce(): Promise<void> {
+    registration ??= registerBackgroundTask().catch((error: unknown) => {
+      registration = null;
+      throw error;
+    });
+    return registration;
+  }
+
+  return {
+    // Both mechanisms start concurrently, so that a failure of one does not prevent the other.
+    start: async (onTick) => {
+      await Promise.all([keepAlive.start(onTick), registerTaskOnce()]);
+    },
+    stop: async () => {
+      registration = null;
+      await Promise.all([keepAlive.stop(), unregisterBackgroundTask()]);
+    },
+  };
+}
