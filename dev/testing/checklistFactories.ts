@@ -5,7 +5,6 @@ import {
   evaluateChecklist,
   type ChecklistInput,
 } from '../../src/domain/checklist/evaluateChecklist';
-import type { Member } from '../../src/domain/household/member';
 import { calculateInsulinCount, type InsulinCount } from '../../src/domain/insulin/insulinCount';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings/settings';
 import { DEFAULT_SUPPLIES } from '../../src/domain/supplies/supplies';
@@ -21,22 +20,6 @@ export function createDeviceStatus(overrides: Partial<DeviceStatus> = {}): Devic
     ringerMode: 'normal',
     notificationPermission: GRANTED_PERMISSION,
     backgroundExemption: 'exempt',
-    ...overrides,
-  };
-}
-
-/** Defaults to another phone that is charging, on standby and seen at FACTORY_TIME. */
-export function createMember(overrides: Partial<Member> = {}): Member {
-  return {
-    memberId: 'member-sam',
-    label: 'Sam’s phone',
-    battery: 0.41,
-    charging: true,
-    monitoringState: 'standby',
-    lastSeen: FACTORY_TIME,
-    lastSeenAgeSec: 0,
-    fetchedAt: FACTORY_TIME,
-    isCurrentDevice: false,
     ...overrides,
   };
 }

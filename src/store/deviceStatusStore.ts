@@ -1,8 +1,9 @@
-import { shallow } from 'zustand/vanilla/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { UNKNOWN_DEVICE_STATUS, type DeviceStatus } from '../domain/checklist/deviceStatus';
 import { SECOND_MS } from '../domain/time/durations';
+import { callWithTimeout } from '../monitor/guardedCalls';
 import type { DeviceServices, Unsubscribe } from '../services/deviceServices';
 
 const READ_TIMEOUT_MS = 2 * SECOND_MS;
@@ -20,24 +21,6 @@ type DeviceStatusServices = Pick<
   DeviceServices,
   'battery' | 'volume' | 'notifications' | 'lifecycle'
 >;
-
-/** Returns `fallback` when `read` throws, rejects or takes longer than READ_TIMEOUT_MS. */
-async function readWithFallback<Value>(
-  read: () => Promise<Value>,
-  fallback: Value,
-): Promise<Value> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<Value>((resolve) => {
-    timer = setTimeout(() => resolve(fallback), READ_TIMEOUT_MS);
-  });
-  try {
-    return await Promise.race([read(), timeout]);
-  } catch {
-    return fallback;
-  } finally {
-    clearTimeout(timer);
-  }
-}
 
 export function createDeviceStatusStore(services: DeviceStatusServices): DeviceStatusStore {
   const { battery, volume, notifications, lifecycle } = services;
@@ -57,7 +40,7 @@ export function createDeviceStatusStore(services: DeviceStatusServices): DeviceS
       read: () => Promise<DeviceStatus[Key]>,
     ): Promise<void> {
       const refreshIndex = latestRefreshIndex;
-      const value = await readWithFallback(read, UNKNOWN_DEVICE_STATUS[key]);
+      const value = await callWithTimeout(read, READ_TIMEOUT_MS, UNKNOWN_DEVICE_STATUS[key]);
       // A slow read must not overwrite the result of a read that started after it.
       if (refreshIndex < (appliedRefreshIndexes.get(key) ?? 0)) return;
       appliedRefreshIndexes.set(key, refreshIndex);

@@ -13,6 +13,8 @@ export type CheckKey =
   | 'readings'
   | 'secondCarer';
 
+export type CheckGroup = 'insulin' | 'phones' | 'supplies' | 'monitoring';
+
 export type FixAction =
   | 'updateInsulin'
   | 'changeSensor'
@@ -43,6 +45,7 @@ export interface CheckOutcome {
 
 export interface CheckRow extends CheckOutcome {
   key: CheckKey;
+  group: CheckGroup;
   title: string;
 }
 

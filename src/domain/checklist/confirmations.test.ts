@@ -3,9 +3,9 @@ import {
   createChecklistInput,
   createDeviceStatus,
   createInsulinCount,
-  createMember,
   evaluateRow,
 } from '../../../dev/testing/checklistFactories';
+import { createMember } from '../../../dev/testing/createMember';
 import { FACTORY_TIME } from '../../../dev/testing/factories';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/durations';
 import {

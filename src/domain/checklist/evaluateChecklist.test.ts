@@ -1,9 +1,9 @@
 import {
   createChecklistInput,
   createDeviceStatus,
-  createMember,
   evaluateRow,
 } from '../../../dev/testing/checklistFactories';
+import { createMember } from '../../../dev/testing/createMember';
 import { FACTORY_TIME } from '../../../dev/testing/factories';
 import { DEFAULT_SUPPLIES } from '../supplies/supplies';
 import { DAY_MS } from '../time/durations';

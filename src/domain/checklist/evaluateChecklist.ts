@@ -3,7 +3,7 @@ import type { Profile } from '../settings/profile';
 import type { Settings } from '../settings/settings';
 import type { Supplies } from '../supplies/supplies';
 import { evaluateChangeDue } from './changeChecks';
-import type { CheckKey, CheckOutcome, CheckRow } from './checkRow';
+import type { CheckOutcome, CheckRow } from './checkRow';
 import { isFailureConfirmed, isSoundConfirmed, type Confirmations } from './confirmations';
 import type { DeviceStatus } from './deviceStatus';
 import { evaluateCharging, evaluateSecondCarer, type HouseholdStatus } from './householdChecks';
@@ -29,82 +29,84 @@ export interface ChecklistInput {
   confirmations: Confirmations;
 }
 
-interface Check {
-  key: CheckKey;
-  title: string;
+interface Check extends Pick<CheckRow, 'key' | 'group' | 'title'> {
   /** Returns null when the row is hidden. */
   evaluate: (input: ChecklistInput) => CheckOutcome | null;
 }
 
-const INSULIN_CHECK: Check = {
-  key: 'insulin',
-  title: 'Insulin for tonight',
-  evaluate: ({ insulinCount, settings }) => evaluateInsulin(insulinCount, settings.minInsulinU),
-};
-
-const PHONE_CHECKS: Check[] = [
+const CHECKS: Check[] = [
+  {
+    key: 'insulin',
+    group: 'insulin',
+    title: 'Insulin for tonight',
+    evaluate: ({ insulinCount, settings }) => evaluateInsulin(insulinCount, settings.minInsulinU),
+  },
   {
     key: 'charging',
+    group: 'phones',
     title: 'All phones charging',
     evaluate: ({ device, household, now }) => evaluateCharging(device.battery, household, now),
   },
   {
     key: 'silentMode',
+    group: 'phones',
     title: 'Not on silent',
     evaluate: ({ device, confirmations, now }) =>
       evaluateSilentMode(device, isSoundConfirmed(confirmations.sound, device, now)),
   },
   {
     key: 'volume',
+    group: 'phones',
     title: 'Volume',
     evaluate: ({ device, settings }) => evaluateVolume(device.volume, settings.minVolume),
   },
   {
     key: 'notifications',
+    group: 'phones',
     title: 'Notifications',
     evaluate: ({ device }) => evaluateNotifications(device.notificationPermission),
   },
   {
     key: 'background',
+    group: 'phones',
     title: 'Runs in background',
     evaluate: ({ device }) => evaluateBackground(device.backgroundExemption),
   },
-];
-
-const SUPPLY_CHECKS: Check[] = [
   {
     key: 'pumpReading',
+    group: 'supplies',
     title: 'Pump reading is recent',
     evaluate: ({ insulinCount, now }) => evaluatePumpReading(insulinCount.snapshot, now),
   },
   {
     key: 'sensor',
+    group: 'supplies',
     title: 'Sensor',
     evaluate: ({ supplies, now }) => evaluateChangeDue('sensor', supplies, now),
   },
   {
     key: 'pump',
+    group: 'supplies',
     title: 'Pump',
     evaluate: ({ supplies, now }) => evaluateChangeDue('pump', supplies, now),
   },
-];
-
-const MONITORING_CHECKS: Check[] = [
   {
     key: 'readings',
+    group: 'monitoring',
     title: 'Readings arriving',
     evaluate: ({ glucose, settings, now }) => evaluateReadings(glucose, settings, now),
   },
   {
     key: 'secondCarer',
+    group: 'monitoring',
     title: 'Second carer',
     evaluate: ({ household, now }) => evaluateSecondCarer(household, now),
   },
 ];
 
 const CHECKS_BY_ROLE: Record<Profile['role'], Check[]> = {
-  primary: [INSULIN_CHECK, ...PHONE_CHECKS, ...SUPPLY_CHECKS, ...MONITORING_CHECKS],
-  second: PHONE_CHECKS,
+  primary: CHECKS,
+  second: CHECKS.filter(({ group }) => group === 'phones'),
 };
 
 const CHECKING_OUTCOME: CheckOutcome = {
@@ -136,11 +138,11 @@ function isAwaitingResponse(row: CheckRow, input: ChecklistInput): boolean {
 
 /** Returns the visible rows in display order. */
 export function evaluateChecklist(input: ChecklistInput): CheckRow[] {
-  return CHECKS_BY_ROLE[input.role].flatMap(({ key, title, evaluate }): CheckRow[] => {
+  return CHECKS_BY_ROLE[input.role].flatMap(({ evaluate, ...check }): CheckRow[] => {
     const outcome = evaluate(input);
     if (outcome === null) return [];
 
-    const row = { key, title, ...outcome };
+    const row = { ...check, ...outcome };
     if (isFailureConfirmed(row, input.confirmations, input.now)) {
       return [{ ...row, status: 'confirmed' }];
     }

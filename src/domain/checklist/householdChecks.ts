@@ -62,7 +62,7 @@ export function evaluateCharging(
   if (household?.isBackendUnreachable) {
     return createWarning({
       detail: ['Can’t reach your household', ...lastSeenDetails].join('. '),
-      hint: 'Check the other phones yourself. Alarms on this phone still work.',
+      hint: 'Check this phone’s connection, and look at the other phones yourself.',
       fixAction: 'checkAgain',
     });
   }

@@ -29,7 +29,7 @@ export function evaluateInsulin(count: InsulinCount, minInsulinU: number): Check
   if (sufficiency.status === 'negative') {
     return createFailure({
       detail: 'More insulin is logged than the pump held',
-      hint: 'Look for a mistyped dose, or enter what the pump shows.',
+      hint: 'That’s more logged than the pump held. Look for a mistyped dose.',
       fixAction: 'openSupplies',
       causeKey,
     });
