@@ -1,0 +1,1 @@
+export { NightScreen as default } from '../screens/night/NightScreen';

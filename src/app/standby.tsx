@@ -1,0 +1,1 @@
+export { StandbyScreen as default } from '../screens/standby/StandbyScreen';
