@@ -18,6 +18,8 @@ export interface FakePhoneInputs {
   ringerMode: RingerMode;
   notificationPermission: NotificationPermission;
   isInForeground: boolean;
+  /** Makes the preview's storage reject writes. Jest tests use FakeStorage.writeFailure. */
+  isDiskFull: boolean;
 }
 
 /** The state that the app sets, and a test or the control panel reads. */
@@ -53,6 +55,7 @@ export const DEFAULT_PHONE_INPUTS: FakePhoneInputs = {
   ringerMode: 'normal',
   notificationPermission: GRANTED_PERMISSION,
   isInForeground: true,
+  isDiskFull: false,
 };
 
 export function createFakePhone(inputs: Partial<FakePhoneInputs> = {}): FakePhone {

@@ -1,0 +1,49 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+import type { PreviewPhone } from './PreviewPhone';
+
+const OUTPUT_DIRECTORY = 'e2e/screenshots';
+const MIN_NIGHT_CONTRAST_RATIO = 3;
+/** Lets toasts and layout measurements settle. */
+const SETTLE_DURATION_MS = 350;
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+
+export const LONG_PERSON_NAME = 'Maximiliana Featherstonehaugh-Wellington';
+
+/** Returns axe's serious and critical findings. The night theme's contrast minimum is 3:1. */
+async function findAccessibilityViolations(page: Page, isNightTheme: boolean): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => ({ id, node })))
+    .filter(({ id, node }) => {
+      if (id !== 'color-contrast' || !isNightTheme) return true;
+      const { contrastRatio } = node.any[0]?.data as { contrastRatio: number };
+      return contrastRatio < MIN_NIGHT_CONTRAST_RATIO;
+    })
+    .map(({ id, node }) => `${id}: ${node.failureSummary ?? ''} ${node.html.slice(0, 300)}`);
+}
+
+/** Saves `<name>.<theme>.png` in the night theme, or in light and dark, and scans each with axe. */
+export async function captureState(phone: PreviewPhone, name: string): Promise<void> {
+  const { page } = phone;
+  const isNightTheme = await phone.isNightTheme();
+
+  for (const theme of isNightTheme ? ['night'] : ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme: theme === 'dark' ? 'dark' : 'light' });
+    await page.waitForTimeout(SETTLE_DURATION_MS);
+    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${theme}.png` });
+    expect.soft(await findAccessibilityViolations(page, isNightTheme), name).toEqual([]);
+  }
+  // The browser logs each failed request, and some states provoke one on purpose.
+  const errors = phone.errors.filter((text) => !text.startsWith('Failed to load resource'));
+  expect.soft(errors, name).toEqual([]);
+}
+
+/** Switches to a 320 x 568 phone, which has a 20 pt status bar and no home indicator. */
+export async function switchToSmallPhone({ page }: PreviewPhone): Promise<void> {
+  await page.setViewportSize(SMALL_VIEWPORT);
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 20, bottom: 0 } });
+}
