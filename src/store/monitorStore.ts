@@ -16,8 +16,11 @@ import type { VersionedStorage } from './storage/versionedStorage';
 
 const MONITOR_KEY = 'monitor';
 
+const monitorModeSchema = z.enum(['off', 'monitoring', 'standby']);
+export type MonitorMode = z.infer<typeof monitorModeSchema>;
+
 const persistedStateSchema = readingBufferSchema.extend({
-  mode: z.enum(['off', 'monitoring', 'standby']),
+  mode: monitorModeSchema,
   /** The running night. Non-null exactly when `mode` is `monitoring`. */
   night: nightSchema.nullable(),
   /** The night that ended last, kept so that a failed write to the nights store can be retried. */
