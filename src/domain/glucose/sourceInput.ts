@@ -83,7 +83,7 @@ const addressSchema = z.string().transform((text, context) => {
   const result = parseAddress(text);
   if (result.ok) return result;
   context.addIssue(result.message);
-  return z.NEVER;
+  return { url: '', token: '' };
 });
 
 /**

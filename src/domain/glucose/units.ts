@@ -35,7 +35,7 @@ export function formatGlucoseWithUnit(mgdl: number, unit: GlucoseUnit): string {
  * Returns null when there is none: `value` is out of range or has too many decimals.
  */
 export function convertThresholdToMgdl(value: number, unit: GlucoseUnit): number | null {
-  const { min, max } = GLUCOSE_THRESHOLD_LIMITS_MGDL;
+  const { min, max }: { min: number; max: number } = GLUCOSE_THRESHOLD_LIMITS_MGDL;
   for (let mgdl = min; mgdl <= max; mgdl += 1) {
     if ((unit === 'mmol' ? convertMgdlToMmol(mgdl) : mgdl) === value) return mgdl;
   }

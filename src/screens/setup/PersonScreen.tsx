@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { navigateBack } from '../../components/navigation';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SAVE_FAILED_MESSAGE, showToast } from '../../components/toast';
+import type { PersonInput } from '../../domain/settings/personInput';
+import { useRuntime } from '../../hooks/useRuntime';
+import { DiscardSheet } from './components/DiscardSheet';
+import { PersonFieldGroup } from './components/PersonFieldGroup';
+import { useFormExit } from './hooks/useFormExit';
+import { useFormSave } from './hooks/useFormSave';
+import { usePersonForm } from './hooks/usePersonForm';
+
+export function PersonScreen(): ReactElement {
+  const { stores } = useRuntime();
+  const form = usePersonForm();
+  const { saveStatus, runSave } = useFormSave();
+  const { requestExit, discardSheetProps } = useFormExit(form.formState.isDirty);
+
+  async function savePerson({ personName, ...supplyDetails }: PersonInput): Promise<void> {
+    await stores.supplies.getState().saveDetails(supplyDetails);
+    await stores.settings.getState().saveProfile({ role: 'primary', personName });
+    showToast('Details saved');
+    navigateBack();
+  }
+
+  const submitForm = form.handleSubmit((person) => runSave(() => savePerson(person)));
+
+  return (
+    <Screen
+      footer={
+        <>
+          {saveStatus === 'failed' && <Notice status="fail" title={SAVE_FAILED_MESSAGE} />}
+          <Button
+            label="Save"
+            isLoading={saveStatus === 'saving'}
+            onPress={() => void submitForm()}
+          />
+        </>
+      }
+    >
+      <ScreenHeader title="Person and pump" subtitle="Who you care for" onBack={requestExit} />
+      <PersonFieldGroup form={form} />
+      <DiscardSheet {...discardSheetProps} />
+    </Screen>
+  );
+}
