@@ -1,14 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
-import CupSoda from 'lucide-react-native/icons/cup-soda';
-import Pencil from 'lucide-react-native/icons/pencil';
+import Candy from 'lucide-react-native/icons/candy';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Syringe from 'lucide-react-native/icons/syringe';
 import Utensils from 'lucide-react-native/icons/utensils';
 
 import type { TreatmentType } from '../../domain/treatments/treatment';
 
 export const TREATMENT_TYPE_ICONS: Record<TreatmentType, LucideIcon> = {
-  fastCarbs: CupSoda,
+  fastCarbs: Candy,
   mealCarbs: Utensils,
   correctionInsulin: Syringe,
-  other: Pencil,
+  other: Ellipsis,
 };
