@@ -57,7 +57,6 @@ interface MonitorState extends MonitorData {
   update: (changes: Partial<MonitorData>) => void;
 }
 
-export type MonitorMode = MonitorData['mode'];
 export type MonitorStore = StoreApi<MonitorState>;
 
 const INITIAL_DATA: MonitorData = {
