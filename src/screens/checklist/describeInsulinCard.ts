@@ -36,7 +36,7 @@ export function describeInsulinCard(
   if (count.status !== 'known' || sufficiency.status === 'unknown') {
     return {
       amount: '?',
-      pill: { status: 'fail', label: 'Not known' },
+      pill: { status: 'fail', label: 'Unknown' },
       margin: null,
       calculation:
         count.status === 'noSnapshot' ? 'No pump reading yet' : 'A saved treatment can’t be read',
@@ -50,7 +50,7 @@ export function describeInsulinCard(
   };
   if (sufficiency.status !== 'enough') {
     const shortfall = `${formatInsulinUnits(sufficiency.shortfallU)} short`;
-    const label = sufficiency.status === 'negative' ? 'Check the doses' : shortfall;
+    const label = sufficiency.status === 'negative' ? 'Check doses' : shortfall;
     return { ...content, pill: { status: 'fail', label } };
   }
   if (getSnapshotAge(count.snapshot, now).status !== 'recent') {

@@ -1,6 +1,5 @@
 import { useRef, type RefCallback, type RefObject } from 'react';
 import { AccessibilityInfo, type ScrollView, type View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import type { CheckKey, CheckRow } from '../../../domain/checklist/checkRow';
 
@@ -21,7 +20,11 @@ export function useRowScroll(): RowScroll {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const rowViewsRef = useRef(new Map<CheckKey, View | null>());
-  const isReducedMotion = useReducedMotion();
+
+  async function scrollToOffset(offsetY: number): Promise<void> {
+    const isReducedMotion = await AccessibilityInfo.isReduceMotionEnabled();
+    scrollViewRef.current?.scrollTo({ y: offsetY, animated: !isReducedMotion });
+  }
 
   return {
     scrollViewRef,
@@ -31,8 +34,7 @@ export function useRowScroll(): RowScroll {
       AccessibilityInfo.announceForAccessibility(`${title}. ${detail}`);
       if (contentRef.current === null) return;
       rowViewsRef.current.get(key)?.measureLayout(contentRef.current, (_x, y) => {
-        const offsetY = Math.max(0, y - SCROLL_MARGIN_PX);
-        scrollViewRef.current?.scrollTo({ y: offsetY, animated: !isReducedMotion });
+        void scrollToOffset(Math.max(0, y - SCROLL_MARGIN_PX));
       });
     },
   };
