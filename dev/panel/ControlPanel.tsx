@@ -11,6 +11,7 @@ import type { Scenario } from '../source/scenarios';
 import { OutputPanel } from './OutputPanel';
 import { PanelButton, PanelSection, PanelText } from './PanelSection';
 import { PhonePanel } from './PhonePanel';
+import { SecondPhonePanel } from './SecondPhonePanel';
 
 const SCENARIOS_BY_LABEL: Record<string, Scenario> = {
   Steady: 'steady',
@@ -87,6 +88,9 @@ export function ControlPanel({ preview }: { preview: Preview }): ReactElement {
           onPress={() => void preview.suspendApp(25 * MINUTE_MS)}
         />
       </PanelSection>
+      {preview.secondPhone && (
+        <SecondPhonePanel secondPhone={preview.secondPhone} runtime={preview.runtime} />
+      )}
       <PhonePanel phone={preview.phone} />
     </ScrollView>
   );

@@ -1,0 +1,33 @@
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactElement } from 'react';
+import type { UseControllerReturn } from 'react-hook-form';
+
+import { TextField } from '../../../components/TextField';
+
+interface LabelFieldProps {
+  controller: UseControllerReturn<{ label: string }, 'label'>;
+  onSubmit: () => void;
+}
+
+export function LabelField({
+  controller: {
+    field: { ref, value, onChange },
+    fieldState,
+  },
+  onSubmit,
+}: LabelFieldProps): ReactElement {
+  return (
+    <TextField
+      ref={ref}
+      label="Name this phone"
+      icon={Smartphone}
+      placeholder="For example, Mum’s phone"
+      hint="The other carers see this name."
+      error={fieldState.error?.message}
+      value={value}
+      onChangeText={onChange}
+      returnKeyType="done"
+      onSubmitEditing={onSubmit}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactElement } from 'react';
+
+import { BatteryLevel } from '../../../components/BatteryLevel';
+import { Card } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { describeCharging, describeLastSeen } from '../../../domain/household/describeMember';
+import { getOtherMembers, isRecentlySeen } from '../../../domain/household/member';
+import { MINUTE_MS } from '../../../domain/time/durations';
+import { useHousehold } from '../../../hooks/useHousehold';
+import { useNow } from '../../../hooks/useTime';
+
+/** Lists the phones that were last known to be running a night. */
+export function WatchersCard(): ReactElement {
+  const members = useHousehold((state) => state.members);
+  const now = useNow(MINUTE_MS);
+  const watchers = getOtherMembers(members).filter(
+    ({ monitoringState }) => monitoringState === 'monitoring',
+  );
+
+  return (
+    <Card>
+      {watchers.length === 0 && (
+        <ListRow
+          icon={EyeOff}
+          title="No phone is watching"
+          detail="Ask the other carer to start the night"
+        />
+      )}
+      {watchers.map((member) => {
+        const isRecent = isRecentlySeen(member, now);
+        return (
+          <ListRow
+            key={member.memberId}
+            icon={isRecent ? Eye : EyeOff}
+            title={`${member.label} ${isRecent ? 'is watching' : 'is out of touch'}`}
+            detail={`${describeCharging(member.charging)} · ${describeLastSeen(member, now)}`}
+            trailing={
+              <BatteryLevel
+                level={member.battery}
+                charging={member.charging}
+                isOutdated={!isRecent}
+              />
+            }
+          />
+        );
+      })}
+    </Card>
+  );
+}
