@@ -76,7 +76,7 @@ export function createMonitor({ services, stores, onTick }: MonitorDependencies)
     const { minVolume, unit } = stores.settings.getState().settings;
     const { ringing, alarmVolume } = ringer.updateStatus(now);
     const targets = {
-      cycleStartedAt: mode === 'off' ? null : loop.getCycleStartedAt(),
+      completedCycleAt: mode === 'off' ? null : loop.getCompletedCycleAt(),
       alarmVolume,
       minVolume,
       isTestSoundActive: testSound.isActive(),

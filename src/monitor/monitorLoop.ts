@@ -37,7 +37,8 @@ interface MonitorLoop {
   restartCycle: (now: number) => void;
   /** Applies `changes` at once, and writes them to storage without waiting. */
   commitChanges: (changes: Partial<MonitorData>) => void;
-  getCycleStartedAt: () => number;
+  /** Returns the start of the last cycle in which `advance` ran to its end. */
+  getCompletedCycleAt: () => number;
   startPoll: () => Promise<void>;
   joinPoll: () => Promise<void>;
   saveState: () => Promise<void>;
@@ -55,6 +56,7 @@ export function createMonitorLoop(dependencies: LoopDependencies): MonitorLoop {
   });
   let lastActiveAt: number | null = null;
   let cycleStartedAt = -Infinity;
+  let completedCycleAt = -Infinity;
   let awaitingPollSince: number | null = null;
 
   function commitChanges(changes: Partial<MonitorData>): void {
@@ -108,7 +110,8 @@ export function createMonitorLoop(dependencies: LoopDependencies): MonitorLoop {
       treatments: stores.treatments.getState().treatments,
       settings: stores.settings.getState().settings,
       nightStartedAt: state.night.startedAt,
-      localMinuteOfDay: getLocalMinuteOfDay(now),
+      // NaN is outside every quiet hours window, so a failure of Intl delays no alert.
+      localMinuteOfDay: callWithFallback(() => getLocalMinuteOfDay(now), NaN),
       now,
     });
     if (alertState === state.alertState) return;
@@ -131,6 +134,7 @@ export function createMonitorLoop(dependencies: LoopDependencies): MonitorLoop {
     awaitingPollSince = null;
     evaluate(now);
     assignEscalationId();
+    completedCycleAt = cycleStartedAt;
   }
 
   function resume(): void {
@@ -149,7 +153,7 @@ export function createMonitorLoop(dependencies: LoopDependencies): MonitorLoop {
     advance,
     restartCycle,
     commitChanges,
-    getCycleStartedAt: () => cycleStartedAt,
+    getCompletedCycleAt: () => completedCycleAt,
     startPoll,
     joinPoll,
     saveState,

@@ -7,7 +7,7 @@ const SNOOZE_LENGTH_PRESETS_MIN = [5, 10, 15, 30, 45, 60, 90, 120];
 
 type SnoozeContext = Pick<AlertInput, 'readings' | 'settings'>;
 
-export interface SnoozeRequest {
+interface SnoozeRequest {
   /** The reason that the carer saw, which an old notification can make differ from the alert's. */
   reason: AlertReason;
   durationMin: number;

@@ -13,8 +13,8 @@ const TEST_SOUND_VOLUME = 1;
 const NOTIFICATION_TIMEOUT_MS = 5 * SECOND_MS;
 
 interface OutputTargets {
-  /** The start of the current poll cycle in a night or on standby, otherwise null. */
-  cycleStartedAt: number | null;
+  /** Null unless in a night or on standby. Each new value reschedules the watchdog. */
+  completedCycleAt: number | null;
   /** 0 in the silent stage of a ramp; null when nothing rings. */
   alarmVolume: number | null;
   minVolume: number;
@@ -33,9 +33,9 @@ interface DeviceOutputs {
   waitForNotification: () => Promise<void>;
 }
 
-function getBrightness({ alarmVolume, cycleStartedAt }: OutputTargets): number | null {
+function getBrightness({ alarmVolume, completedCycleAt }: OutputTargets): number | null {
   if (alarmVolume !== null) return FULL_BRIGHTNESS;
-  return cycleStartedAt === null ? null : MIN_BRIGHTNESS;
+  return completedCycleAt === null ? null : MIN_BRIGHTNESS;
 }
 
 /** The background service calls `onBackgroundTick` on its native events. */
@@ -59,8 +59,8 @@ export function createDeviceOutputs(
   const backgroundService = createSyncedOutput<boolean>((isActive) =>
     isActive ? background.start(onBackgroundTick) : background.stop(),
   );
-  const watchdog = createSyncedOutput<number | null>((cycleStartedAt) =>
-    cycleStartedAt === null ? notifications.cancelWatchdog() : notifications.scheduleWatchdog(),
+  const watchdog = createSyncedOutput<number | null>((completedCycleAt) =>
+    completedCycleAt === null ? notifications.cancelWatchdog() : notifications.scheduleWatchdog(),
   );
 
   function applySound(targets: OutputTargets, now: number): boolean {
@@ -77,10 +77,10 @@ export function createDeviceOutputs(
     const isAudible = isSoundFailing || targets.forcesAudibleNotification;
     notification.setContent(targets.notification, isAudible, now);
 
-    const isActive = targets.cycleStartedAt !== null || targets.alarmVolume !== null;
+    const isActive = targets.completedCycleAt !== null || targets.alarmVolume !== null;
     brightness.setValue(getBrightness(targets));
     keepAwake.setValue(isActive);
-    watchdog.setValue(targets.cycleStartedAt);
+    watchdog.setValue(targets.completedCycleAt);
 
     // A paused Android app runs no timers, so even a test sound needs the service in order to end.
     const needsTimers = isActive || targets.isTestSoundActive;
