@@ -5,6 +5,11 @@ const SENSOR_RANGE_MGDL = { min: 40, max: 400 } as const;
 
 export const GLUCOSE_UNIT_LABELS: Record<GlucoseUnit, string> = { mgdl: 'mg/dL', mmol: 'mmol/L' };
 
+export const GLUCOSE_UNIT_CHOICES = (['mgdl', 'mmol'] as const).map((value) => ({
+  value,
+  label: GLUCOSE_UNIT_LABELS[value],
+}));
+
 /** Returns mmol/L rounded to one decimal. */
 function convertMgdlToMmol(mgdl: number): number {
   return Math.round((mgdl / MGDL_PER_MMOL) * 10) / 10;
