@@ -36,12 +36,12 @@ export function ChangeDueCard({
   return (
     <View className="grow" style={{ flexBasis: MIN_WIDTH_PX * fontScale }}>
       <Card className="grow">
-        <View className="grow justify-between gap-2.5 px-2.5 py-3">
+        <View className="grow justify-between gap-2 p-2.5">
           <Pressable
             role="button"
             accessibilityHint="Edits the change date"
             onPress={onEditDate}
-            className="items-center gap-2 active:opacity-60"
+            className="items-center gap-1.5 active:opacity-60"
           >
             <ChangeDueSummary kind={kind} />
           </Pressable>

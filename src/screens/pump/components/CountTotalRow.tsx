@@ -5,8 +5,10 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { STATUS_APPEARANCES } from '../../../components/statusAppearance';
 import type { KnownInsulinCount } from '../../../domain/insulin/insulinCount';
-import type { SnapshotAge } from '../../../domain/insulin/insulinSufficiency';
-import { getInsulinSufficiency } from '../../../domain/insulin/insulinSufficiency';
+import {
+  getInsulinSufficiency,
+  type SnapshotAge,
+} from '../../../domain/insulin/insulinSufficiency';
 import { formatInsulinUnits } from '../../../domain/insulin/insulinUnits';
 import { useSettings } from '../../../hooks/useSettings';
 import { describeSufficiency } from '../describeSufficiency';
@@ -28,13 +30,13 @@ export function CountTotalRow({ count, snapshotAge }: CountTotalRowProps): React
       accessible
       role="group"
       aria-label={`Left now: ${countText}. ${label}. ${detail}`}
-      className={`gap-0.5 px-4 pb-3 pt-2 ${status === 'pass' ? 'bg-tint' : appearance.fillClassName}`}
+      className={`px-4 pb-2.5 pt-1.5 ${appearance.fillClassName}`}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <AppText variant="large" weight="bold">
           Left now
         </AppText>
-        <AppText variant="title" color={status === 'pass' ? 'accent' : appearance.color} isTabular>
+        <AppText variant="title" color={appearance.color} isTabular>
           {countText}
         </AppText>
       </View>

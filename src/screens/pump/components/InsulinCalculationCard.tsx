@@ -50,7 +50,8 @@ export function InsulinCalculationCard({
         title={snapshot.origin === 'pumpChange' ? 'Pump filled' : 'Pump showed'}
         detail={`${formatTime(snapshot.enteredAt)} · ${elapsedText}`}
         trailing={
-          <AppText weight="bold" isTabular>
+          // The padding aligns the amount with those of the dose rows, which end in a chevron.
+          <AppText weight="bold" isTabular className={lines.length > 0 ? 'pr-[22px]' : 'pr-0'}>
             {formatInsulinUnits(snapshot.insulinU)}
           </AppText>
         }
@@ -74,7 +75,7 @@ export function InsulinCalculationCard({
         <DoseRow key={dose.id} dose={dose} remainingU={remainingU} />
       ))}
       <CountTotalRow count={count} snapshotAge={snapshotAge} />
-      <View className="gap-2.5 px-4 pb-4 pt-3">
+      <View className="gap-2 px-4 pb-3.5 pt-2.5">
         {count.countU < 0 && (
           <AppText variant="detail" weight="semibold">
             Tap a mistyped dose to correct it, or enter what the pump shows.
@@ -88,7 +89,7 @@ export function InsulinCalculationCard({
           />
         )}
         <AppText variant="detail" color="textSecondary">
-          Basal and doses not logged on this phone aren’t counted.
+          Counts doses logged on this phone, not basal.
         </AppText>
         <Button label="Update from pump" size="small" onPress={onUpdateFromPump} />
       </View>

@@ -5,8 +5,8 @@ import Svg, { Circle } from 'react-native-svg';
 import type { ColorToken } from '../../../theme/colors';
 import { useTheme } from '../../../theme/ThemeProvider';
 
-const SIZE_PX = 104;
-const STROKE_WIDTH_PX = 8;
+const SIZE_PX = 100;
+const STROKE_WIDTH_PX = 7;
 const CENTER_PX = SIZE_PX / 2;
 const RADIUS_PX = CENTER_PX - STROKE_WIDTH_PX / 2;
 const CIRCUMFERENCE_PX = 2 * Math.PI * RADIUS_PX;
