@@ -9,7 +9,7 @@ const tokenColors = Object.fromEntries(
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: [path.join(__dirname, 'src/**/*.tsx')],
+  content: [path.join(__dirname, 'src/**/*.{ts,tsx}')],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
