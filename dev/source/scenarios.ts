@@ -15,7 +15,7 @@ export const SCENARIOS = [
 ] as const;
 export type Scenario = (typeof SCENARIOS)[number];
 
-export interface ScenarioInput {
+interface ScenarioInput {
   scenario: Scenario;
   scenarioStartedAt: number;
   now: number;

@@ -4,7 +4,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
@@ -13,6 +13,7 @@ import { IconTile } from '../../components/Icon';
 import { WelcomeHero } from './components/WelcomeHero';
 
 const MIN_BOTTOM_PADDING_PX = 12;
+const MIN_WINDOW_HEIGHT_WITH_FEATURES_PX = 640;
 
 const FEATURES = [
   {
@@ -35,6 +36,8 @@ const FEATURES = [
 export function WelcomeScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const { height } = useWindowDimensions();
+  const features = height >= MIN_WINDOW_HEIGHT_WITH_FEATURES_PX ? FEATURES : [];
   return (
     <View
       className="flex-1 bg-background"
@@ -52,7 +55,7 @@ export function WelcomeScreen(): ReactElement {
               Readings come from your household’s own glucose source, such as Nightscout.
             </AppText>
           </View>
-          {FEATURES.map(({ icon, title, detail }) => (
+          {features.map(({ icon, title, detail }) => (
             <View key={title} className="flex-row items-center gap-3">
               <IconTile icon={icon} />
               <View className="flex-1">
@@ -73,7 +76,7 @@ export function WelcomeScreen(): ReactElement {
           onPress={() => router.navigate('/household')}
         />
         <AppText variant="caption" weight="regular" color="textSecondary" className="text-center">
-          Not a medical device. Keep the sensor’s own alarms on.
+          Not a medical device. Keep the sensor’s alarms on.
         </AppText>
       </View>
     </View>

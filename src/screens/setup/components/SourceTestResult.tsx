@@ -11,7 +11,7 @@ import type { SourceTest } from '../hooks/useSourceForm';
 import { ReadingCard } from './ReadingCard';
 
 const PENDING_MESSAGES = {
-  untested: { title: 'Not tested yet', detail: 'Test the connection to see the latest reading.' },
+  untested: { title: 'Not tested yet', detail: 'The latest reading will show here.' },
   testing: { title: 'Asking for the latest reading', detail: 'This can take a few seconds.' },
 };
 
