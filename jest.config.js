@@ -28,6 +28,8 @@ const nodeProject = {
   testEnvironment: 'node',
   testMatch: ['<rootDir>/**/*.test.ts'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/adapters/'],
+  // node-pg-migrate is published only as an ES module.
+  transformIgnorePatterns: ['/node_modules/(?!node-pg-migrate/)'],
 };
 
 module.exports = {
