@@ -16,6 +16,6 @@ test('unreadable stored data', async ({ phone, page }) => {
     localStorage.setItem('supplies', '{"version":1,"da');
   });
   await phone.relaunch();
-  await expect(page.getByText('Some saved data couldn’t be read')).toBeVisible();
+  await expect(page.getByText('Some data couldn’t be read')).toBeVisible();
   await captureState(phone, 'app-unreadable-data');
 });

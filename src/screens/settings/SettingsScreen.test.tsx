@@ -10,7 +10,7 @@ async function pressButton(name: string | RegExp) {
 }
 
 async function editSetting(title: string, text: string) {
-  await pressButton(new RegExp(`^${title}`));
+  await pressButton(new RegExp(`^${title}\\b`));
   fireEvent.changeText(screen.getByLabelText(`${title} value`), text);
   await pressButton('Save');
 }

@@ -17,7 +17,7 @@ export function StorageProblemsSheet(): ReactElement {
   return (
     <Sheet
       isOpen={problems.length > 0}
-      title="Some saved data couldn’t be read"
+      title="Some data couldn’t be read"
       onClose={dismissProblems}
     >
       <SheetBody footer={<Button label="I understand" onPress={dismissProblems} />}>
