@@ -3,7 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { UNKNOWN_DEVICE_STATUS, type DeviceStatus } from '../domain/checklist/deviceStatus';
 import { SECOND_MS } from '../domain/time/durations';
-import { callWithTimeout } from '../monitor/guardedCalls';
+import { callWithTimeout } from '../services/callWithTimeout';
 import type { DeviceServices, Unsubscribe } from '../services/deviceServices';
 
 const READ_TIMEOUT_MS = 2 * SECOND_MS;

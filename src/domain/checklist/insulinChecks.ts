@@ -5,12 +5,16 @@ import { formatInsulinUnits } from '../insulin/insulinUnits';
 import { formatElapsedTime } from '../time/formatDuration';
 import { createFailure, createPass, createWarning, type CheckOutcome } from './checkRow';
 
+export const UNKNOWN_COUNT_DETAILS = {
+  noSnapshot: 'No pump reading yet',
+  unreadableTreatment: 'A saved treatment can’t be read',
+};
+
 export function evaluateInsulin(count: InsulinCount, minInsulinU: number): CheckOutcome {
   const sufficiency = getInsulinSufficiency(count, minInsulinU);
   if (count.status !== 'known' || sufficiency.status === 'unknown') {
     return createFailure({
-      detail:
-        count.status === 'noSnapshot' ? 'No pump reading yet' : 'A saved treatment can’t be read',
+      detail: UNKNOWN_COUNT_DETAILS[count.snapshot ? 'unreadableTreatment' : 'noSnapshot'],
       hint: 'Enter the units that the pump shows.',
       fixAction: 'updateInsulin',
       causeKey: count.status,

@@ -50,12 +50,9 @@ export function evaluateBackground(
   exemption: DeviceStatus['backgroundExemption'],
 ): CheckOutcome | null {
   if (exemption === 'notApplicable') return null;
-  if (exemption === 'exempt') return createPass('Battery saving won’t stop Emberwatch');
+  if (exemption === 'exempt') return createPass('Battery saving won’t stop it');
   return createWarning({
-    detail:
-      exemption === null
-        ? 'Couldn’t read the battery setting'
-        : 'Battery saving may stop Emberwatch',
+    detail: exemption === null ? 'Couldn’t read the battery setting' : 'Battery saving may stop it',
     hint: 'Set Emberwatch to Unrestricted or Not optimised.',
     fixAction: 'openBatterySettings',
   });

@@ -1,5 +1,6 @@
 import type { Status } from '../../components/statusAppearance';
 import type { ChecklistInput } from '../../domain/checklist/evaluateChecklist';
+import { UNKNOWN_COUNT_DETAILS } from '../../domain/checklist/insulinChecks';
 import type { KnownInsulinCount } from '../../domain/insulin/insulinCount';
 import { getInsulinSufficiency, getSnapshotAge } from '../../domain/insulin/insulinSufficiency';
 import {
@@ -8,6 +9,7 @@ import {
   subtractInsulin,
 } from '../../domain/insulin/insulinUnits';
 import { formatDayAndTime } from '../../domain/time/localTime';
+import { describeSufficiency } from '../pump/describeSufficiency';
 
 interface InsulinCardContent {
   amount: string;
@@ -32,33 +34,30 @@ export function describeInsulinCard(
   { insulinCount: count, settings, now }: ChecklistInput,
   uses24HourClock: boolean,
 ): InsulinCardContent {
-  const sufficiency = getInsulinSufficiency(count, settings.minInsulinU);
-  if (count.status !== 'known' || sufficiency.status === 'unknown') {
+  if (count.status !== 'known') {
     return {
       amount: '?',
       pill: { status: 'fail', label: 'Unknown' },
       margin: null,
-      calculation:
-        count.status === 'noSnapshot' ? 'No pump reading yet' : 'A saved treatment can’t be read',
+      calculation: UNKNOWN_COUNT_DETAILS[count.status],
     };
   }
 
-  const content = {
-    amount: formatInsulinAmount(count.countU),
-    margin: null,
-    calculation: formatCalculation(count, now, uses24HourClock),
-  };
-  if (sufficiency.status !== 'enough') {
-    const shortfall = `${formatInsulinUnits(sufficiency.shortfallU)} short`;
-    const label = sufficiency.status === 'negative' ? 'Check doses' : shortfall;
-    return { ...content, pill: { status: 'fail', label } };
-  }
-  if (getSnapshotAge(count.snapshot, now).status !== 'recent') {
-    return { ...content, pill: { status: 'warn', label: 'Check the pump' } };
-  }
+  const sufficiency = getInsulinSufficiency(count, settings.minInsulinU);
+  const snapshotAge = getSnapshotAge(count.snapshot, now);
+  const { status, label } = describeSufficiency(sufficiency, snapshotAge, settings.minInsulinU);
+  const marginU = sufficiency.status === 'enough' && status === 'pass' ? sufficiency.marginU : 0;
+
   return {
-    ...content,
-    pill: { status: 'pass', label: 'Enough' },
-    margin: sufficiency.marginU > 0 ? `${formatInsulinUnits(sufficiency.marginU)} to spare` : null,
+    amount: formatInsulinAmount(count.countU),
+    pill: {
+      status,
+      label:
+        sufficiency.status === 'short'
+          ? `${formatInsulinUnits(sufficiency.shortfallU)} short`
+          : label,
+    },
+    margin: marginU > 0 ? `${formatInsulinUnits(marginU)} to spare` : null,
+    calculation: formatCalculation(count, now, uses24HourClock),
   };
 }

@@ -46,7 +46,7 @@ export function CheckGroups({
           <ListRow
             icon={Play}
             title="Test sound"
-            detail="Make sure it plays from this phone’s speaker"
+            detail="Hear the alarm on this phone"
             onPress={onTestSound}
           />
         )}

@@ -69,7 +69,10 @@ export function CheckRowItem({ ref, row, controls }: CheckRowItemProps): ReactEl
           <AppText variant="detail" color="textSecondary" className="pl-[50px]">
             {hint}
           </AppText>
-          <RowButtons row={row} fixActions={[fixAction]} controls={controls} />
+          {/* A warning has one button, which aligns with the text. Two need the full width. */}
+          <View className={status === 'warn' ? 'items-start pl-[50px]' : 'items-stretch'}>
+            <RowButtons row={row} fixActions={[fixAction]} controls={controls} />
+          </View>
         </View>
       )}
     </View>

@@ -14,6 +14,8 @@ import { useMonitorMode } from '../../../hooks/useMonitorMode';
 import type { Checklist } from '../hooks/useChecklist';
 import { useFinishChecklist } from '../hooks/useFinishChecklist';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const ROLE_TEXTS = {
   primary: {
     alarmsOff: 'Alarms are off until you start the night',
@@ -51,10 +53,13 @@ function FinishButtons({
       />
     );
   }
+
+  const remainder = `${countRows(rows, 'fail')} to fix first`;
   return (
     <View className="flex-row gap-2">
       <Button
-        label={`${label} · ${countRows(rows, 'fail')} to fix first`}
+        label={`${label} · ${remainder.replaceAll(' ', NO_BREAK_SPACE)}`}
+        accessibilityLabel={`${label} · ${remainder}`}
         isDisabled
         onPress={finishChecklist}
         className="flex-1"

@@ -1,16 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { Notice } from '../../../components/Notice';
-import { useRuntime } from '../../../hooks/useRuntime';
 import { useProfile } from '../../../hooks/useSettings';
+import { useIsHouseholdMissing } from '../hooks/useIsHouseholdMissing';
 
 /** Explains why the other phones are missing from a checklist that is expected to include them. */
 export function HouseholdNotice(): ReactElement | null {
-  const { membership, wasRemoved } = useStore(useRuntime().stores.household);
+  const isHouseholdMissing = useIsHouseholdMissing();
   const isSecondCarer = useProfile()?.role === 'second';
-  if (membership !== null) return null;
+  if (!isHouseholdMissing) return null;
 
   if (isSecondCarer) {
     return (
@@ -21,7 +20,6 @@ export function HouseholdNotice(): ReactElement | null {
       />
     );
   }
-  if (!wasRemoved) return null;
   return (
     <Notice
       status="warn"

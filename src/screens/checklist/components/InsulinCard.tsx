@@ -25,7 +25,8 @@ interface InsulinCardProps {
 export function InsulinCard({ ref, row, input, controls }: InsulinCardProps): ReactElement {
   const { insulinCount, settings } = input;
   const content = describeInsulinCard(input, use24HourClock());
-  const fixActions = new Set<FixAction>(['updateInsulin', row.fixAction ?? 'updateInsulin']);
+  const fixActions = new Set<FixAction>(['updateInsulin']);
+  if (row.status === 'fail' && row.fixAction !== null) fixActions.add(row.fixAction);
 
   return (
     <View ref={ref} className="gap-2.5">

@@ -8,7 +8,7 @@ const FIX_ACTION_LABELS: Record<FixAction, string> = {
   updateInsulin: 'Update from pump',
   changeSensor: 'Changed now',
   changePump: 'Changed now',
-  openSupplies: 'Open Pump & sensor',
+  openSupplies: 'Pump & sensor',
   checkAgain: 'Check again',
   testSound: 'Test sound',
   raiseVolume: 'Raise volume',

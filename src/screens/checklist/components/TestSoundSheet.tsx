@@ -17,7 +17,7 @@ const CONTENT: Record<TestSound['status'], { icon: LucideIcon; title: string; bo
   playing: {
     icon: Volume2,
     title: 'Playing the alarm tone',
-    body: 'Listen for a few seconds. This is the phone’s current volume.',
+    body: 'It plays for a few seconds, at the volume that this phone is set to now.',
   },
   played: {
     icon: Ear,
