@@ -14,7 +14,7 @@ const ThemeNameContext = createContext<ThemeName>('light');
 
 export function useTheme(): Theme {
   const name = use(ThemeNameContext);
-  return { name, isDark: name !== 'light', colors: THEME_COLORS[name] };
+  return { name, isDark: name !== 'light' && name !== 'alertFlash', colors: THEME_COLORS[name] };
 }
 
 interface ThemeProviderProps {

@@ -34,7 +34,7 @@ const LIGHT_COLORS = {
 
 export type ColorToken = keyof typeof LIGHT_COLORS;
 export type ThemeColors = Record<ColorToken, string>;
-export type ThemeName = 'light' | 'dark' | 'night';
+export type ThemeName = 'light' | 'dark' | 'night' | 'alert' | 'alertFlash';
 
 const DARK_COLORS: ThemeColors = {
   ...LIGHT_COLORS,
@@ -94,8 +94,48 @@ const NIGHT_COLORS: ThemeColors = {
   scrim: '#000000CC',
 };
 
+/** The alert overlay is bright whatever the theme beneath it. Its backdrop is the hero gradient. */
+const ALERT_COLORS: ThemeColors = {
+  ...DARK_COLORS,
+  background: '#7B0A10',
+  surface: '#FFFFFF24',
+  border: '#FFFFFF3D',
+  tint: '#2B020566',
+  text: '#FFFFFF',
+  textSecondary: '#F6DEDE',
+  accent: '#FFFFFF',
+  buttonFill: '#FFFFFF',
+  buttonText: '#8A0B12',
+  pass: '#FFFFFF',
+  passFill: '#2B020566',
+  warn: '#FFC66B',
+  warnFill: '#2B020566',
+  fail: '#FFC66B',
+  failFill: '#2B020566',
+  heroStart: '#B61E20',
+  heroEnd: '#5E060B',
+  oldReading: '#D9D4D4',
+};
+
+/** The lit phase of the alert's flash: warm white, with dark text so that it stays readable. */
+const ALERT_FLASH_COLORS: ThemeColors = {
+  ...LIGHT_COLORS,
+  background: '#FFF1DC',
+  surface: '#8A0B1214',
+  border: '#8A0B1233',
+  tint: '#FFFFFF',
+  text: '#8A0B12',
+  textSecondary: '#8A3A33',
+  accent: '#8A0B12',
+  heroStart: '#FFF9EF',
+  heroEnd: '#FFE3B8',
+  oldReading: '#5F5F5F',
+};
+
 export const THEME_COLORS: Record<ThemeName, ThemeColors> = {
   light: LIGHT_COLORS,
   dark: DARK_COLORS,
   night: NIGHT_COLORS,
+  alert: ALERT_COLORS,
+  alertFlash: ALERT_FLASH_COLORS,
 };

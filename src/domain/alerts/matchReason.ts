@@ -5,7 +5,7 @@ import { MINUTE_MS } from '../time/durations';
 import type { AlertReason } from './alertReason';
 import type { AlertInput } from './alertState';
 
-const QUIET_HOURS_HIGH_DELAY_MS = 30 * MINUTE_MS;
+export const QUIET_HOURS_HIGH_DELAY_MS = 30 * MINUTE_MS;
 
 function isStale({ readings, nightStartedAt, now, settings }: AlertInput): boolean {
   return getNewestReadingAgeMs(readings, nightStartedAt, now) >= settings.staleMin * MINUTE_MS;
