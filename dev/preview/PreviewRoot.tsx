@@ -1,4 +1,4 @@
-import { use, type ReactElement } from 'react';
+import { memo, use, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppRoot } from '../../src/AppRoot';
@@ -10,6 +10,9 @@ const MIN_PANEL_WINDOW_WIDTH = 820;
 
 const previewPromise = startPreview();
 
+// A re-render of ExpoRoot resets the route, and each window resize would cause one.
+const MemoizedAppRoot = memo(AppRoot);
+
 /** Shows the app alone at phone width, and in a frame beside the control panel otherwise. */
 export function PreviewRoot(): ReactElement {
   const preview = use(previewPromise);
@@ -18,7 +21,7 @@ export function PreviewRoot(): ReactElement {
   return (
     <View style={isWide ? styles.wideWindow : styles.narrowWindow}>
       <PhoneFrame preview={preview} isVisible={isWide}>
-        <AppRoot runtime={preview.runtime} />
+        <MemoizedAppRoot runtime={preview.runtime} />
       </PhoneFrame>
       {isWide && <ControlPanel preview={preview} />}
     </View>
