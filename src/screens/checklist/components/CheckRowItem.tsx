@@ -66,7 +66,11 @@ export function CheckRowItem({ ref, row, controls }: CheckRowItemProps): ReactEl
       </View>
       {fixAction !== null && (
         <View className="-mt-1.5 gap-2.5 px-4 pb-3.5">
-          <AppText variant="detail" color="textSecondary" className="pl-[50px]">
+          <AppText
+            variant="detail"
+            color={status === 'fail' ? 'text' : 'textSecondary'}
+            className="pl-[50px]"
+          >
             {hint}
           </AppText>
           {/* A warning has one button, which aligns with the text. Two need the full width. */}

@@ -22,7 +22,7 @@ const CONTENT: Record<TestSound['status'], { icon: LucideIcon; title: string; bo
   played: {
     icon: Ear,
     title: 'Did it come from this phone’s own speaker?',
-    body: 'Headphones or a Bluetooth speaker would take tonight’s alarm too.',
+    body: 'If it came from headphones or a Bluetooth speaker, tonight’s alarm will too.',
   },
   notHeard: {
     icon: Headphones,
