@@ -114,7 +114,7 @@ test('source settings', async ({ phone, page }) => {
 
   await phone.startNight();
   await phone.pressButton('Checklist');
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('link', { name: 'Settings' }).click();
   await phone.pressButton(/^Glucose source/);
   await phone.pressButton('Test connection');
   await captureWithText(phone, 'Connected', 'settings-source-during-night');

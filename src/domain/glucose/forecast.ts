@@ -6,7 +6,7 @@ const FORECAST_WINDOW_MS = 15 * MINUTE_MS + 30 * SECOND_MS;
 const MIN_FORECAST_READING_COUNT = 3;
 const MIN_FORECAST_SPAN_MS = 5 * MINUTE_MS;
 
-export interface Forecast {
+interface Forecast {
   slopeMgdlPerMin: number;
   /** The unrounded value `horizonMin` after the newest reading. */
   mgdl: number;
