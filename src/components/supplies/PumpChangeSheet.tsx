@@ -5,10 +5,9 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { useSupplies } from '../../hooks/useSupplies';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { Notice } from '../Notice';
 import { NumberField } from '../NumberField';
+import { SaveButton } from '../SaveButton';
 import { Sheet, SheetBody } from '../Sheet';
-import { SAVE_FAILED_MESSAGE } from '../toast';
 import { usePumpUnitsForm } from './usePumpUnitsForm';
 import { useSupplySave } from './useSupplySave';
 
@@ -44,10 +43,9 @@ function PumpChangeForm({ onSaved }: { onSaved: () => void }): ReactElement {
     <SheetBody
       footer={
         <>
-          {status === 'failed' && <Notice status="fail" title={SAVE_FAILED_MESSAGE} />}
-          <Button
+          <SaveButton
             label="Save pump change"
-            isLoading={status === 'saving'}
+            status={status}
             onPress={() => submitForm(saveRefill)}
           />
           <Button label="Site only, same insulin" variant="secondary" onPress={saveSiteChange} />

@@ -4,11 +4,9 @@ import { formatInsulinUnits } from '../../domain/insulin/insulinUnits';
 import { useInsulinCount } from '../../hooks/useInsulinCount';
 import { useRuntime } from '../../hooks/useRuntime';
 import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
 import { NumberField } from '../NumberField';
+import { SaveButton } from '../SaveButton';
 import { Sheet, SheetBody } from '../Sheet';
-import { SAVE_FAILED_MESSAGE } from '../toast';
 import { usePumpUnitsForm } from './usePumpUnitsForm';
 import { useSupplySave } from './useSupplySave';
 
@@ -40,14 +38,7 @@ function PumpReadingForm({ onSaved }: { onSaved: () => void }): ReactElement {
   return (
     <SheetBody
       footer={
-        <>
-          {status === 'failed' && <Notice status="fail" title={SAVE_FAILED_MESSAGE} />}
-          <Button
-            label="Save reading"
-            isLoading={status === 'saving'}
-            onPress={() => submitForm(saveReading)}
-          />
-        </>
+        <SaveButton label="Save reading" status={status} onPress={() => submitForm(saveReading)} />
       }
     >
       <NumberField

@@ -5,7 +5,7 @@ import { subtractInsulin } from './insulinUnits';
 
 export type DoseStatus = 'counted' | 'notInsulin' | 'noSnapshot' | 'beforeSnapshot';
 
-export interface InsulinCountLine {
+interface InsulinCountLine {
   dose: Treatment;
   /** The count after this dose. */
   remainingU: number;

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/durations';
 import { formatMinutes } from '../time/formatDuration';
 
-export type ChangeDue =
+type ChangeDue =
   | { status: 'noDate' }
   | {
       /** `dueSoon`: at most 24 h remain. */

@@ -12,7 +12,7 @@ export interface UnreadableRecord {
   at: number;
 }
 
-export interface CollectionContents<Item> {
+interface CollectionContents<Item> {
   /** Newest first. */
   records: Item[];
   unreadableRecords: UnreadableRecord[];
@@ -27,7 +27,7 @@ interface CollectionOptions<Item> {
   onChange: (contents: CollectionContents<Item>) => void;
 }
 
-export interface RecordCollection<Item> {
+interface RecordCollection<Item> {
   /** Discards what is loaded, then loads the records of `allKeys` that are dated >= `startAt`. */
   load: (allKeys: readonly string[], startAt: number) => Promise<void>;
   loadSince: (startAt: number) => Promise<void>;

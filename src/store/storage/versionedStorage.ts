@@ -6,7 +6,7 @@ import { createOrderedWriter } from './orderedWriter';
 import { applyStorageTimeout } from './storageTimeout';
 import { decodeStoredValue, encodeStoredValue } from './storedValue';
 
-export type ReadResult<Value> =
+type ReadResult<Value> =
   { status: 'found'; value: Value } | { status: 'missing' | 'unreadable'; value: null };
 
 /** Reads never reject: they report a problem instead. Writes reject on failure or timeout. */

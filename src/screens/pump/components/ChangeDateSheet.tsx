@@ -1,11 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button } from '../../../components/Button';
 import { DateTimeField } from '../../../components/DateTimeField';
-import { Notice } from '../../../components/Notice';
+import { SaveButton } from '../../../components/SaveButton';
 import { Sheet, SheetBody } from '../../../components/Sheet';
 import { useSupplySave } from '../../../components/supplies/useSupplySave';
-import { SAVE_FAILED_MESSAGE } from '../../../components/toast';
 import type { SupplyKind } from '../../../domain/supplies/supplies';
 import { MINUTE_MS } from '../../../domain/time/durations';
 import { useRuntime } from '../../../hooks/useRuntime';
@@ -47,23 +45,12 @@ function ChangeDateForm({ kind, onSaved }: ChangeDateFormProps): ReactElement {
   const isInFuture = draftAt > now;
 
   function saveDate(): void {
+    if (isInFuture) return;
     void saveChange(() => setChangedAt(kind, draftAt), `${SUPPLY_LABELS[kind]} date saved`);
   }
 
   return (
-    <SheetBody
-      footer={
-        <>
-          {status === 'failed' && <Notice status="fail" title={SAVE_FAILED_MESSAGE} />}
-          <Button
-            label="Save date"
-            isDisabled={isInFuture}
-            isLoading={status === 'saving'}
-            onPress={saveDate}
-          />
-        </>
-      }
-    >
+    <SheetBody footer={<SaveButton label="Save date" status={status} onPress={saveDate} />}>
       <DateTimeField
         label="Changed"
         mode="datetime"
