@@ -8,6 +8,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
 import { STATUS_APPEARANCES } from '../../../components/statusAppearance';
+import { UNKNOWN_COUNT_DETAILS } from '../../../domain/checklist/insulinChecks';
 import { getDoseStatus, type KnownInsulinCount } from '../../../domain/insulin/insulinCount';
 import { getInsulinSufficiency } from '../../../domain/insulin/insulinSufficiency';
 import { formatInsulinUnits } from '../../../domain/insulin/insulinUnits';
@@ -20,11 +21,6 @@ import { useInsulinCount } from '../../../hooks/useInsulinCount';
 import { useSettings } from '../../../hooks/useSettings';
 import { use24HourClock, useNow } from '../../../hooks/useTime';
 import type { TreatmentForm } from '../hooks/useTreatmentForm';
-
-const UNKNOWN_COUNT_TITLES = {
-  noSnapshot: 'No pump reading yet',
-  unreadableTreatment: 'Insulin left is unknown',
-};
 
 interface CountChangeProps {
   count: KnownInsulinCount;
@@ -107,7 +103,7 @@ export function InsulinPreview({
     return (
       <Notice
         status="info"
-        title={UNKNOWN_COUNT_TITLES[count.status]}
+        title={UNKNOWN_COUNT_DETAILS[count.status]}
         detail="You can still log this. To count insulin, enter the units left on the Pump tab."
       />
     );
