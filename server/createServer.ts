@@ -7,6 +7,7 @@ import type { Dependencies } from './dependencies';
 import { ApiError, MAX_BODY_BYTES } from './http/apiError';
 import { addAuthentication } from './http/authentication';
 import { addBodyParser } from './http/bodyParser';
+import { addConnectionDraining } from './http/connectionDraining';
 import { handleError } from './http/errorHandler';
 import { addRequestLog, createLoggerOptions, type LogOptions } from './http/logging';
 import { addDeviceRoutes } from './routes/deviceRoutes';
@@ -52,6 +53,7 @@ export function createServer(
   });
   addBodyParser(server);
   addRequestLog(server);
+  addConnectionDraining(server);
   scheduleCleanup(server, dependencies);
 
   server.get('/health', async () => {

@@ -5,7 +5,7 @@ import type { FastifyInstance, InjectOptions, LightMyRequestResponse } from 'fas
 
 type Response = Promise<LightMyRequestResponse>;
 
-export interface TestDevice {
+interface TestDevice {
   id: string;
   request(method: InjectOptions['method'], url: string, options?: InjectOptions): Response;
   createHousehold(): Promise<Household>;

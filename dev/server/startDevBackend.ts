@@ -16,7 +16,7 @@ interface DevBackendOptions {
   databaseUrl?: string;
 }
 
-export interface DevBackend {
+interface DevBackend {
   url: string;
   close: () => Promise<void>;
 }

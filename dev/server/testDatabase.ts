@@ -31,7 +31,7 @@ async function runSql(databaseUrl: string, sql: string): Promise<QueryResultRow[
 
 /** Creates an empty database with a unique name. The server applies its own migrations. */
 export async function createTestDatabase(
-  adminUrl: string = process.env.TEST_DATABASE_URL ?? DEFAULT_TEST_DATABASE_URL,
+  adminUrl = process.env.TEST_DATABASE_URL ?? DEFAULT_TEST_DATABASE_URL,
 ): Promise<TestDatabase> {
   const name = `emberwatch_test_${randomBytes(6).toString('hex')}`;
   const url = new URL(adminUrl);

@@ -1,7 +1,7 @@
 import type { EscalationStatus, Household, MonitoringState } from '@emberwatch/contracts';
 
 /** The fields that a device reports. An omitted field keeps its stored value. */
-export interface MemberUpdate {
+interface MemberUpdate {
   label?: string;
   battery: number | null;
   charging: boolean | null;
