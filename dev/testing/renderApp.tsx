@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import type { ReactElement, ReactNode } from 'react';
+import { Profiler, type ReactElement, type ReactNode } from 'react';
 
 import { SECOND_MS } from '../../src/domain/time/durations';
 import { RuntimeContext } from '../../src/hooks/useRuntime';
@@ -18,6 +18,8 @@ interface RenderAppOptions {
   /** Overrides for the seeded family. Null seeds nothing: a fresh install or a relaunch. */
   family?: Partial<FamilyOptions> | null;
   initialUrl?: string;
+  /** Called after each commit of any part of the app. */
+  onRender?: () => void;
 }
 
 interface RenderedApp {
@@ -62,13 +64,18 @@ export async function renderApp({
   services = createDefaultServices(),
   family = {},
   initialUrl = '/',
+  onRender = () => undefined,
 }: RenderAppOptions = {}): Promise<RenderedApp> {
   if (family !== null) await seedFamily(services, family);
   const runtime = createRuntime({ ...services, DateTimePicker: PreviewDateTimePicker });
   runningRuntimes.add(runtime);
 
   function RuntimeProvider({ children }: { children: ReactNode }): ReactElement {
-    return <RuntimeContext value={runtime}>{children}</RuntimeContext>;
+    return (
+      <Profiler id="app" onRender={onRender}>
+        <RuntimeContext value={runtime}>{children}</RuntimeContext>
+      </Profiler>
+    );
   }
 
   // renderRouter reinstalls the fake timers, so it must run before the monitor starts its interval.
