@@ -12,7 +12,7 @@ import type {
 } from '../../src/services/householdClient';
 
 export const FAKE_HOUSEHOLD: Membership = { id: 'household-1', code: 'K7M4RX' };
-export const FAKE_PUSH_TEXT = {
+const FAKE_PUSH_TEXT = {
   title: 'An alert needs you',
   body: 'Nobody has answered an alert on another phone.',
 };

@@ -12,10 +12,10 @@ export type HouseholdFailure =
 export type HouseholdResult<Value = null> =
   { ok: true; value: Value } | { ok: false; failure: HouseholdFailure };
 
-export type DeviceDetails = Pick<Member, 'label' | 'battery' | 'charging'>;
+type DeviceDetails = Pick<Member, 'label' | 'battery' | 'charging'>;
 export type DeviceReport = DeviceDetails & Pick<Member, 'monitoringState' | 'lastSeen'>;
-export type FetchedMember = Omit<Member, 'fetchedAt'>;
-export type EscalationOutcome = Exclude<EscalationStatus, 'sending'>;
+type FetchedMember = Omit<Member, 'fetchedAt'>;
+type EscalationOutcome = Exclude<EscalationStatus, 'sending'>;
 
 /** `deviceId` is the caller's credential. No method rejects, and each request ends within 10 s. */
 export interface HouseholdClient {

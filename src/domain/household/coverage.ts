@@ -1,6 +1,6 @@
-import { getListeningMembers, getOtherMembers, getWatchingMembers, type Member } from './member';
+import { getListeningMembers, getMonitoringMembers, getOtherMembers, type Member } from './member';
 
-export interface Coverage {
+interface Coverage {
   status: 'pass' | 'warn' | 'info';
   title: string;
   detail: string;
@@ -64,7 +64,7 @@ export function describeWatch({ members, isOffline, now }: CoverageInput): Cover
       detail: 'Alerts can’t reach this phone while it is offline',
     };
   }
-  const [firstMember, ...furtherMembers] = getWatchingMembers(members, now);
+  const [firstMember, ...furtherMembers] = getMonitoringMembers(getListeningMembers(members, now));
   if (!firstMember) {
     return {
       status: 'warn',

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { MINUTE_MS, SECOND_MS } from '../time/durations';
 import { formatMinutes } from '../time/formatDuration';
 import { timestampSchema } from '../time/timestamp';
-import { getOtherMembers, type Member } from './member';
+import { getMonitoringMembers, type Member } from './member';
 
 /** The duration without contact after which a phone on standby rings. */
 export const OUTAGE_THRESHOLD_MS = 20 * MINUTE_MS;
@@ -33,8 +33,7 @@ export interface Push {
  * of the fetch. The id contains `lastSeen`, which is constant within one outage.
  */
 export function getSilentPhoneTriggers(members: readonly Member[]): AlertTrigger[] {
-  return getOtherMembers(members)
-    .filter((member) => member.monitoringState === 'monitoring')
+  return getMonitoringMembers(members)
     .filter((member) => member.lastSeenAgeSec * SECOND_MS >= OUTAGE_THRESHOLD_MS)
     .map((member) => {
       const outageMinutes = Math.floor((member.lastSeenAgeSec * SECOND_MS) / MINUTE_MS);

@@ -58,9 +58,7 @@ export function haveMembersChanged(previous: readonly Member[], next: readonly M
   return serializeMembers(previous) !== serializeMembers(next);
 }
 
-/** Returns the other phones that are running a night and were recently seen. */
-export function getWatchingMembers(members: readonly Member[], now: number): Member[] {
-  return getListeningMembers(members, now).filter(
-    (member) => member.monitoringState === 'monitoring',
-  );
+/** Returns the other phones that were last known to be running a night, however long ago. */
+export function getMonitoringMembers(members: readonly Member[]): Member[] {
+  return getOtherMembers(members).filter((member) => member.monitoringState === 'monitoring');
 }

@@ -3,12 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeHouseholdBackend } from '../../../dev/fakes/fakeHouseholdClient';
 import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
 import { renderHouseholdApp } from '../../../dev/testing/renderHouseholdApp';
+import { pressButton } from '../../../dev/testing/screenActions';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time/durations';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
-}
 
 async function submitJoinForm(code: string, label = 'Alex’s phone') {
   fireEvent.changeText(screen.getByLabelText('Invite code'), code);
@@ -79,6 +75,14 @@ describe('second carer from Welcome', () => {
     await submitJoinForm('K7M4RX');
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
     expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('K7M4RX');
+  });
+
+  test('is asked before typed text is discarded', async () => {
+    await renderHouseholdApp({ role: null });
+    fireEvent.changeText(screen.getByLabelText('Invite code'), 'K7M');
+    await advanceTime(0);
+    await pressButton('Back');
+    expect(screen.getByText('Go back without joining?')).toBeOnTheScreen();
   });
 
   test('sees a failed save', async () => {

@@ -1,14 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { advanceTime } from '../../../dev/testing/renderApp';
 import { renderHouseholdApp } from '../../../dev/testing/renderHouseholdApp';
+import { pressButton } from '../../../dev/testing/screenActions';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time/durations';
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
-  await advanceTime(0);
-}
 
 async function renderStandby() {
   const app = await renderHouseholdApp({ role: 'second', isMember: true, initialUrl: '/' });

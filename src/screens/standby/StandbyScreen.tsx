@@ -11,6 +11,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Icon } from '../../components/Icon';
 import { MonitorNotices } from '../../components/night/MonitorNotices';
 import { Screen } from '../../components/Screen';
+import { getMonitoringMembers } from '../../domain/household/member';
 import { useHousehold } from '../../hooks/useHousehold';
 import { useRuntime } from '../../hooks/useRuntime';
 import { ConnectionNotice } from './components/ConnectionNotice';
@@ -22,8 +23,10 @@ export function StandbyScreen(): ReactElement {
   const battery = useStore(stores.deviceStatus, (state) => state.battery);
   const isMember = useHousehold((state) => state.membership !== null);
   const isOffline = useHousehold((state) => state.connection === 'offline');
+  const watchers = getMonitoringMembers(useHousehold((state) => state.members));
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
   const canRing = isMember && !isOffline;
+  const connectedStatus = watchers.length > 0 ? 'ready' : 'waiting';
 
   function endStandby(): void {
     setIsConfirmingEnd(false);
@@ -58,8 +61,8 @@ export function StandbyScreen(): ReactElement {
       </View>
       {!canRing && <ConnectionNotice />}
       <MonitorNotices />
-      <StandbyClock canRing={canRing} />
-      {canRing && <WatchersCard />}
+      <StandbyClock status={canRing ? connectedStatus : 'disconnected'} />
+      {canRing && <WatchersCard watchers={watchers} />}
       <ConfirmSheet
         isOpen={isConfirmingEnd}
         title="End standby?"

@@ -1,9 +1,10 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Controller, useController } from 'react-hook-form';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -18,9 +19,11 @@ import { RemovedNotice } from './RemovedNotice';
 const CODE_INPUT_STYLE = { textAlign: 'center', letterSpacing: 8, minHeight: 68 } as const;
 
 export function JoinView({ onBack }: { onBack: () => void }): ReactElement {
-  const { control, isPending, failure, focusLabel, submitForm } = useJoinForm();
+  const { control, isDirty, isPending, failure, focusLabel, submitForm } = useJoinForm();
   const labelController = useController({ control, name: 'label' });
-  useBackButton(onBack);
+  const [isConfirmingExit, setIsConfirmingExit] = useState(false);
+  const requestExit = (): void => (isDirty ? setIsConfirmingExit(true) : onBack());
+  useBackButton(requestExit);
 
   return (
     <Screen
@@ -35,7 +38,7 @@ export function JoinView({ onBack }: { onBack: () => void }): ReactElement {
         </>
       }
     >
-      <ScreenHeader subtitle="Share the night" title="Join a household" onBack={onBack} />
+      <ScreenHeader subtitle="Share the night" title="Join a household" onBack={requestExit} />
       <RemovedNotice />
       <Controller
         control={control}
@@ -69,6 +72,18 @@ export function JoinView({ onBack }: { onBack: () => void }): ReactElement {
         />
         <PrivacyRow />
       </Card>
+      <ConfirmSheet
+        isOpen={isConfirmingExit}
+        title="Go back without joining?"
+        message="What you entered here will be lost."
+        confirmLabel="Go back"
+        cancelLabel="Keep editing"
+        onConfirm={() => {
+          setIsConfirmingExit(false);
+          onBack();
+        }}
+        onClose={() => setIsConfirmingExit(false)}
+      />
     </Screen>
   );
 }

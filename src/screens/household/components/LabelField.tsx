@@ -5,7 +5,7 @@ import type { UseControllerReturn } from 'react-hook-form';
 import { TextField } from '../../../components/TextField';
 
 interface LabelFieldProps {
-  controller: UseControllerReturn<{ label: string }, 'label'>;
+  controller: Pick<UseControllerReturn<{ label: string }, 'label'>, 'field' | 'fieldState'>;
   onSubmit: () => void;
 }
 

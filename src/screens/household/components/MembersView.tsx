@@ -1,6 +1,5 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { navigateBack } from '../../../components/navigation';
@@ -28,7 +27,7 @@ export function MembersView({ code }: { code: string }): ReactElement {
   const subtitle = otherMembers.length === 0 ? '1 phone' : `${otherMembers.length + 1} phones`;
 
   return (
-    <Screen>
+    <Screen footer={<LeaveButton isLastPhone={members.length === 1} />}>
       <ScreenHeader subtitle={subtitle} title="Household" onBack={navigateBack} />
       {isOffline && (
         <Notice
@@ -44,9 +43,6 @@ export function MembersView({ code }: { code: string }): ReactElement {
         <CoverageRow now={now} />
         <PrivacyRow />
       </Card>
-      <View className="-mb-6 grow justify-end">
-        <LeaveButton isLastPhone={members.length === 1} />
-      </View>
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ type JoinValues = z.infer<typeof joinFormSchema>;
 
 interface JoinForm {
   control: Control<JoinValues>;
+  isDirty: boolean;
   isPending: boolean;
   failure: ActionFailure | null;
   focusLabel: () => void;
@@ -24,7 +25,7 @@ export function useJoinForm(): JoinForm {
   const { stores, householdSync } = useRuntime();
   const { isPending, failure, runAction } = useHouseholdAction();
   const { membership, deviceLabel } = stores.household.getState();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(joinFormSchema),
     defaultValues: { code: membership?.code ?? '', label: deviceLabel },
   });
@@ -41,5 +42,12 @@ export function useJoinForm(): JoinForm {
   const submitForm = (): void =>
     void handleSubmit((values) => runAction(() => joinHousehold(values)))();
 
-  return { control, isPending, failure, focusLabel: () => setFocus('label'), submitForm };
+  return {
+    control,
+    isDirty: formState.isDirty,
+    isPending,
+    failure,
+    focusLabel: () => setFocus('label'),
+    submitForm,
+  };
 }

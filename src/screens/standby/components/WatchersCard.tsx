@@ -6,18 +6,13 @@ import { BatteryLevel } from '../../../components/BatteryLevel';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { describeCharging, describeLastSeen } from '../../../domain/household/describeMember';
-import { getOtherMembers, isRecentlySeen } from '../../../domain/household/member';
+import { isRecentlySeen, type Member } from '../../../domain/household/member';
 import { MINUTE_MS } from '../../../domain/time/durations';
-import { useHousehold } from '../../../hooks/useHousehold';
 import { useNow } from '../../../hooks/useTime';
 
-/** Lists the phones that were last known to be running a night. */
-export function WatchersCard(): ReactElement {
-  const members = useHousehold((state) => state.members);
+/** `watchers` are the phones that were last known to be running a night. */
+export function WatchersCard({ watchers }: { watchers: Member[] }): ReactElement {
   const now = useNow(MINUTE_MS);
-  const watchers = getOtherMembers(members).filter(
-    ({ monitoringState }) => monitoringState === 'monitoring',
-  );
 
   return (
     <Card>
