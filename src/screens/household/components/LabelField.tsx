@@ -1,11 +1,15 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
-import type { UseControllerReturn } from 'react-hook-form';
+import type { ControllerFieldState, ControllerRenderProps } from 'react-hook-form';
 
 import { TextField } from '../../../components/TextField';
 
 interface LabelFieldProps {
-  controller: Pick<UseControllerReturn<{ label: string }, 'label'>, 'field' | 'fieldState'>;
+  /** The result of useController for the `label` field of either form. */
+  controller: {
+    field: Pick<ControllerRenderProps<{ label: string }, 'label'>, 'ref' | 'value' | 'onChange'>;
+    fieldState: ControllerFieldState;
+  };
   onSubmit: () => void;
 }
 
