@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
+import { DiscardSheet } from '../../components/DiscardSheet';
 import { navigateBack } from '../../components/navigation';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SAVE_FAILED_MESSAGE, showToast } from '../../components/toast';
 import type { PersonInput } from '../../domain/settings/personInput';
+import { useFormExit } from '../../hooks/useFormExit';
+import { useFormSave } from '../../hooks/useFormSave';
 import { useRuntime } from '../../hooks/useRuntime';
-import { DiscardSheet } from './components/DiscardSheet';
 import { PersonFieldGroup } from './components/PersonFieldGroup';
-import { useFormExit } from './hooks/useFormExit';
-import { useFormSave } from './hooks/useFormSave';
 import { usePersonForm } from './hooks/usePersonForm';
 
 export function PersonScreen(): ReactElement {

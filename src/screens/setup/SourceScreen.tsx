@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 
+import { DiscardSheet } from '../../components/DiscardSheet';
 import { navigateBack } from '../../components/navigation';
 import { Notice } from '../../components/Notice';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { showToast } from '../../components/toast';
+import { useFormExit } from '../../hooks/useFormExit';
+import { useFormSave } from '../../hooks/useFormSave';
 import { useMonitorMode } from '../../hooks/useMonitorMode';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSettings } from '../../hooks/useSettings';
-import { DiscardSheet } from './components/DiscardSheet';
 import { SourceFormScreen } from './components/SourceFormScreen';
-import { useFormExit } from './hooks/useFormExit';
-import { useFormSave } from './hooks/useFormSave';
 import { type ConnectedSource, useSourceForm } from './hooks/useSourceForm';
 
 export function SourceScreen(): ReactElement {

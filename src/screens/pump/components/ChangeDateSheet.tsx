@@ -6,10 +6,10 @@ import { Sheet, SheetBody } from '../../../components/Sheet';
 import { useSupplySave } from '../../../components/supplies/useSupplySave';
 import type { SupplyKind } from '../../../domain/supplies/supplies';
 import { MINUTE_MS } from '../../../domain/time/durations';
+import { useDayAndTimeFormat } from '../../../hooks/useDayAndTimeFormat';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useSupplies } from '../../../hooks/useSupplies';
 import { useNow } from '../../../hooks/useTime';
-import { useDayAndTimeFormat } from '../hooks/useDayAndTimeFormat';
 import { SUPPLY_LABELS } from '../supplyLabels';
 
 const FUTURE_DATE_MESSAGE = 'That time is still to come. Choose when it was last changed.';

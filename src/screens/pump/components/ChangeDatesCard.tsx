@@ -6,8 +6,8 @@ import type { ReactElement } from 'react';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import type { SupplyKind } from '../../../domain/supplies/supplies';
+import { useDayAndTimeFormat } from '../../../hooks/useDayAndTimeFormat';
 import { useSupplies } from '../../../hooks/useSupplies';
-import { useDayAndTimeFormat } from '../hooks/useDayAndTimeFormat';
 
 const ROWS = [
   { kind: 'sensor', title: 'Last sensor change', icon: Radio },

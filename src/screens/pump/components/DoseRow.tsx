@@ -6,7 +6,7 @@ import { ListRow } from '../../../components/ListRow';
 import { formatInsulinUnits } from '../../../domain/insulin/insulinUnits';
 import type { Treatment } from '../../../domain/treatments/treatment';
 import { TREATMENT_TYPE_LABELS } from '../../../domain/treatments/treatmentLabels';
-import { useDayAndTimeFormat } from '../hooks/useDayAndTimeFormat';
+import { useDayAndTimeFormat } from '../../../hooks/useDayAndTimeFormat';
 
 interface DoseRowProps {
   dose: Treatment;

@@ -13,9 +13,9 @@ import { getSnapshotAge } from '../../../domain/insulin/insulinSufficiency';
 import { formatInsulinUnits, subtractInsulin } from '../../../domain/insulin/insulinUnits';
 import { MINUTE_MS } from '../../../domain/time/durations';
 import { formatElapsedTime } from '../../../domain/time/formatDuration';
+import { useDayAndTimeFormat } from '../../../hooks/useDayAndTimeFormat';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useNow } from '../../../hooks/useTime';
-import { useDayAndTimeFormat } from '../hooks/useDayAndTimeFormat';
 import { CountTotalRow } from './CountTotalRow';
 import { DoseRow } from './DoseRow';
 

@@ -6,7 +6,7 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { SAVE_FAILED_MESSAGE } from '../../../components/toast';
 import type { GlucoseUnit } from '../../../domain/settings/settings';
-import type { SaveStatus } from '../hooks/useFormSave';
+import type { SaveStatus } from '../../../hooks/useSaveAction';
 import type { ConnectedSource, SourceForm } from '../hooks/useSourceForm';
 import { SourceFieldGroup } from './SourceFieldGroup';
 import { SourceTestResult } from './SourceTestResult';

@@ -6,8 +6,8 @@ import { DateTimeField } from '../../../components/DateTimeField';
 import { Field } from '../../../components/Field';
 import { MINUTE_MS } from '../../../domain/time/durations';
 import { resolveTreatmentTime, type TreatmentTime } from '../../../domain/treatments/treatmentForm';
+import { useDayAndTimeFormat } from '../../../hooks/useDayAndTimeFormat';
 import { useNow } from '../../../hooks/useTime';
-import { useDayAndTimeFormat } from '../../pump/hooks/useDayAndTimeFormat';
 import type { TreatmentForm } from '../hooks/useTreatmentForm';
 
 /** A number is the minutes before the moment of saving. */
@@ -17,7 +17,7 @@ const TIME_CHOICES: Choice<TimeChoice>[] = [
   { value: 0, label: 'Now' },
   { value: 5, label: '5 min ago' },
   { value: 15, label: '15 min ago' },
-  { value: 'exact', label: 'Pick…' },
+  { value: 'exact', label: 'Earlier…' },
 ];
 
 interface TimeFieldProps {

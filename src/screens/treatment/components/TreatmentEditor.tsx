@@ -8,6 +8,7 @@ import { Keyboard, View, type ScrollView } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { DiscardSheet } from '../../../components/DiscardSheet';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { SnoozeBanner } from '../../../components/night/SnoozeBanner';
@@ -17,8 +18,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SAVE_FAILED_MESSAGE } from '../../../components/toast';
 import type { Treatment } from '../../../domain/treatments/treatment';
 import type { TreatmentFormValues } from '../../../domain/treatments/treatmentForm';
-import { DiscardSheet } from '../../setup/components/DiscardSheet';
-import { useFormExit } from '../../setup/hooks/useFormExit';
+import { useFormExit } from '../../../hooks/useFormExit';
 import { useTreatmentActions } from '../hooks/useTreatmentActions';
 import { useTreatmentForm } from '../hooks/useTreatmentForm';
 import { AmountFields } from './AmountFields';
@@ -98,7 +98,7 @@ export function TreatmentEditor({ original }: { original: Treatment | null }): R
         </AppText>
       </View>
       {actions.doseConfirmation && (
-        <ConfirmSheet {...actions.doseConfirmation} isOpen cancelLabel="Change it" />
+        <ConfirmSheet {...actions.doseConfirmation} isOpen cancelLabel="Go back" />
       )}
       <DiscardSheet {...discardSheetProps} />
     </Screen>

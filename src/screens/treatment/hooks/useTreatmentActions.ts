@@ -4,9 +4,10 @@ import { navigateBack } from '../../../components/navigation';
 import { showToast, showUndoToast } from '../../../components/toast';
 import type { Treatment } from '../../../domain/treatments/treatment';
 import { buildTreatment, type TreatmentInput } from '../../../domain/treatments/treatmentForm';
+import { useFormSave } from '../../../hooks/useFormSave';
 import { useRuntime } from '../../../hooks/useRuntime';
+import type { SaveStatus } from '../../../hooks/useSaveAction';
 import { getInsulinCount } from '../../../store/getInsulinCount';
-import { type SaveStatus, useFormSave } from '../../setup/hooks/useFormSave';
 import { describeChange, describeDoseWarning, type DoseQuestion } from '../describeDose';
 
 export interface DoseConfirmation extends DoseQuestion {

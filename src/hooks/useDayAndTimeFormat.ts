@@ -1,6 +1,6 @@
-import { MINUTE_MS } from '../../../domain/time/durations';
-import { formatDayAndTime } from '../../../domain/time/localTime';
-import { use24HourClock, useNow } from '../../../hooks/useTime';
+import { MINUTE_MS } from '../domain/time/durations';
+import { formatDayAndTime } from '../domain/time/localTime';
+import { use24HourClock, useNow } from './useTime';
 
 /** Returns a formatter for text such as "Today 19:40", and re-renders once a minute. */
 export function useDayAndTimeFormat(): (at: number) => string {

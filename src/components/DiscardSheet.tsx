@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { navigateBack } from '../../../components/navigation';
+import { ConfirmSheet } from './ConfirmSheet';
+import { navigateBack } from './navigation';
 
 interface DiscardSheetProps {
   isOpen: boolean;

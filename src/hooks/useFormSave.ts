@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-export type SaveStatus = 'idle' | 'saving' | 'failed';
+import type { SaveStatus } from './useSaveAction';
 
 interface FormSave {
   saveStatus: SaveStatus;

@@ -1,8 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { navigateBack } from '../../../components/navigation';
-import { useBackButton } from '../../../hooks/useBackButton';
+import { navigateBack } from '../components/navigation';
+import { useBackButton } from './useBackButton';
 
 interface FormExit {
   /** Goes back, or opens the DiscardSheet when the form has unsaved input. */
