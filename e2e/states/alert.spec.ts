@@ -30,7 +30,7 @@ test('predicted low: ramping, sounding and the snooze lengths', async ({ phone }
   await serveReadings(phone, [110, 100, 90, 82], { trend: 'FortyFiveDown' });
   await phone.startNight();
   await phone.advanceClock(35 * SECOND_MS);
-  await captureWithText(phone, /^Sound starts in/, 'ramping');
+  await captureWithText(phone, /^Sound starts in [12]\d s/, 'ramping');
 
   await phone.advanceClock(45 * SECOND_MS);
   await captureWithText(phone, /^Full volume in/, 'predicted-low');
@@ -54,7 +54,8 @@ test('low, urgent low, high and stale data', async ({ phone }) => {
   await captureWithText(phone, 'High', 'high');
 
   await serveReadings(phone, [118], { ageMin: 21 });
-  await phone.advanceClock(MINUTE_MS);
+  await expect(phone.page.getByText('Stale data')).toBeVisible();
+  await phone.advanceClock(80 * SECOND_MS);
   await captureWithText(phone, 'Stale data', 'stale');
 });
 
@@ -98,6 +99,20 @@ test('nobody to alert, failing sound and a small phone', async ({ phone, page })
     emberwatchPreview.runtime.services.audio.playTone = () => Promise.reject(new Error('busy'));
   });
   await captureWithText(phone, 'The alarm may not be audible', 'sound-failing');
+});
+
+test('a double tap on Snooze does not press the button beneath it', async ({ phone, page }) => {
+  await phone.launch();
+  await phone.startNight();
+  const coveredButton = await page.getByRole('button', { name: 'Log treatment' }).boundingBox();
+  await phone.setScenario('low');
+  await page.getByRole('button', { name: 'Snooze 15 min' }).click({ trial: true });
+
+  await page.mouse.dblclick(coveredButton.x + 100, coveredButton.y + 10, { delay: 100 });
+
+  await expect(page.getByTestId('tap-guard')).toBeHidden();
+  await expect(page.getByText('Low snoozed · 15 min remaining')).toBeVisible();
+  await expect(page).toHaveURL('/night');
 });
 
 test('preview', async ({ phone, page }) => {

@@ -1,6 +1,8 @@
 import { getFullVolumeAt, getRampStatus, type Ramp } from '../../domain/alerts/ramp';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time/durations';
 
+const MAX_COUNTDOWN_IN_SECONDS_MS = 90 * SECOND_MS;
+
 export interface RampStep {
   key: 'light' | 'sound' | 'fullVolume' | 'escalation';
   /** 0..1. */
@@ -21,7 +23,7 @@ function createStep(key: RampStep['key'], startAt: number, endAt: number, now: n
 }
 
 function formatCountdown(remainingMs: number): string {
-  return remainingMs > MINUTE_MS * 2
+  return remainingMs > MAX_COUNTDOWN_IN_SECONDS_MS
     ? `${Math.ceil(remainingMs / MINUTE_MS)} min`
     : `${Math.ceil(remainingMs / SECOND_MS)} s`;
 }

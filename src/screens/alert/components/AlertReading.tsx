@@ -37,12 +37,15 @@ export function AlertReading({ reason }: { reason: AlertReason }): ReactElement 
   const forecastMgdl = useDisplayedForecast();
   if (reason === 'stale' || !newest) return <StaleMessage newest={newest} />;
 
+  const currentValue = formatGlucose(newest.mgdl, unit);
+  const forecastValue = formatGlucose(forecastMgdl ?? newest.mgdl, unit);
+
   return (
     <View className="items-center gap-2">
       <CurrentReading reading={newest} weight="extrabold" />
-      {forecastMgdl !== null && (
+      {forecastValue !== currentValue && (
         <AppText variant="heading" isTabular className="text-center">
-          Heading for {formatGlucose(forecastMgdl, unit)} in {horizonMin} min
+          Heading for {forecastValue} in {horizonMin} min
         </AppText>
       )}
     </View>

@@ -24,7 +24,7 @@ export function PreviewAlert({ ramp }: { ramp: Ramp }): ReactElement {
       <AlertMessage
         icon={BellRing}
         headline="This is how an alert wakes you"
-        detail="Nothing is recorded, and no other phone rings."
+        detail="Nothing is recorded. No other phone rings."
       />
       <RampProgress ramp={ramp} />
     </AlertFrame>

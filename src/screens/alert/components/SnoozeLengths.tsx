@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 
 interface SnoozeLengthsProps {
   lengthsMin: number[];
@@ -10,6 +11,7 @@ interface SnoozeLengthsProps {
 
 /** Text scaling is capped, so that the longest list leaves Snooze on the smallest screen. */
 export function SnoozeLengths({ lengthsMin, onSelect }: SnoozeLengthsProps): ReactElement {
+  const heightClassName = useIsShortWindow() ? 'min-h-11' : 'min-h-[60px]';
   return (
     <View className="flex-row flex-wrap gap-2">
       {lengthsMin.map((lengthMin) => (
@@ -18,7 +20,7 @@ export function SnoozeLengths({ lengthsMin, onSelect }: SnoozeLengthsProps): Rea
           role="button"
           aria-label={`Snooze for ${lengthMin} min`}
           onPress={() => onSelect(lengthMin)}
-          className="min-h-[54px] grow basis-[30%] items-center justify-center rounded-control border border-border bg-surface active:opacity-70"
+          className={`grow basis-[30%] items-center justify-center rounded-control border border-border bg-surface active:opacity-70 ${heightClassName}`}
         >
           <AppText variant="large" weight="bold" maxFontSizeMultiplier={1.25}>
             {lengthMin} min

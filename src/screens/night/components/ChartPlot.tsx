@@ -38,7 +38,7 @@ export function ChartPlot({ layout, isNewestOld, width, height }: ChartPlotProps
     <Svg width={width} height={height}>
       {thresholds.map(({ mgdl, y }) => (
         <G key={mgdl} transform={`translate(0 ${scaleY(y)})`}>
-          <Text {...labelProps} y={4}>
+          <Text {...labelProps} transform="translate(0 4)">
             {formatGlucose(mgdl, unit)}
           </Text>
           <Line
@@ -54,8 +54,7 @@ export function ChartPlot({ layout, isNewestOld, width, height }: ChartPlotProps
         <Text
           key={index}
           {...labelProps}
-          x={scaleX(x)}
-          y={height - 4}
+          transform={`translate(${scaleX(x)} ${height - 4})`}
           textAnchor={index === 0 ? 'start' : 'middle'}
         >
           {index === ticks.length - 1 ? 'now' : formatClockTime(at, uses24HourClock)}
