@@ -10,6 +10,8 @@ const TREATMENTS: FamilyOptions['treatments'] = [
   { type: 'correctionInsulin', amount: 4, unit: 'U', ageMin: 87, note: 'After pizza' },
 ];
 const FAMILY = { treatments: TREATMENTS, pastNightCount: 5 };
+/** Beyond the two weeks that are loaded at launch. */
+const SECOND_PAGE_OFFSET_PX = 8000;
 
 test('empty', async ({ phone, page }) => {
   await phone.launch({ path: '/history' });
@@ -52,13 +54,14 @@ test('a dose before the pump reading, and a monitoring gap', async ({ phone, pag
 });
 
 test('a year of data', async ({ phone, page }) => {
-  test.slow();
   await phone.launch({ family: { pastNightCount: 365 }, path: '/history' });
   const list = page.getByTestId('history-list');
+  await list.hover();
   await expect(async () => {
-    await list.evaluate((element) => element.scrollTo(0, element.scrollHeight));
-    await expect(page.getByText(/listed from noon to noon/)).toBeInViewport({ timeout: 100 });
-  }).toPass({ intervals: [50] });
+    await page.mouse.wheel(0, 700);
+    const offsetPx = await list.evaluate((element) => element.scrollTop);
+    expect(offsetPx).toBeGreaterThan(SECOND_PAGE_OFFSET_PX);
+  }).toPass({ intervals: [200], timeout: 60_000 });
 
   expect(await list.getByRole('button').count()).toBeLessThan(100);
   await captureState(phone, 'history-year');

@@ -10,8 +10,10 @@ function selectChoice(page: Page, name: string): Promise<void> {
   return page.getByRole('radio', { name, exact: true }).click();
 }
 
-function enterAmount(page: Page, text: string): Promise<void> {
-  return page.getByRole('textbox', { name: 'Amount' }).fill(text);
+async function enterAmount(page: Page, text: string): Promise<void> {
+  const input = page.getByRole('textbox', { name: 'Amount' });
+  await input.fill(text);
+  await input.blur();
 }
 
 test('each type', async ({ phone, page }) => {
@@ -52,13 +54,13 @@ test('errors and questions', async ({ phone, page }) => {
   await expect(page.getByText(/That’s a large dose/)).toBeVisible();
   await captureState(phone, 'treatment-large-dose');
 
-  await phone.pressButton('Change it');
+  await phone.pressButton('Go back');
   await enterAmount(page, '55');
   await phone.pressButton('Save');
   await expect(page.getByText(/more than the pump had left/)).toBeVisible();
   await captureState(phone, 'treatment-above-count');
 
-  await phone.pressButton('Change it');
+  await phone.pressButton('Go back');
   await enterAmount(page, '4.5');
   await phone.setState({ isDiskFull: true });
   await phone.pressButton('Save');
@@ -118,7 +120,7 @@ test('small phone', async ({ phone, page }) => {
   await selectChoice(page, '15 g');
   await captureState(phone, 'treatment-small');
 
-  await selectChoice(page, 'Pick…');
+  await selectChoice(page, 'Earlier…');
   await page.getByText(/Treatments stay on this phone/).scrollIntoViewIfNeeded();
   await captureState(phone, 'treatment-small-picker');
 

@@ -38,7 +38,7 @@ describe('logging', () => {
     const app = await renderApp();
     await enterCorrection('2');
 
-    await selectChoice('Pick…');
+    await selectChoice('Earlier…');
     await pressButton('Previous hour');
     await pressButton('Save');
 

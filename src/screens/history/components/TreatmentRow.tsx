@@ -61,9 +61,12 @@ export const TreatmentRow = memo(function TreatmentRow({
           <AppText weight="bold" className="shrink">
             {title}
           </AppText>
-          <AppText weight="bold" isTabular>
-            {amount}
-          </AppText>
+          <View className="flex-row items-center gap-0.5">
+            <AppText weight="bold" isTabular>
+              {amount}
+            </AppText>
+            <Icon icon={ChevronRight} color="textSecondary" />
+          </View>
         </View>
         <AppText variant="detail" color="textSecondary" numberOfLines={2}>
           {detail}
@@ -73,9 +76,6 @@ export const TreatmentRow = memo(function TreatmentRow({
             {uncountedReason}
           </AppText>
         )}
-      </View>
-      <View className="-ml-2">
-        <Icon icon={ChevronRight} color="textSecondary" />
       </View>
     </Pressable>
   );
