@@ -22,7 +22,7 @@ export function createDeviceServices(): DeviceServices {
     storage: createStorageService(),
     secureStorage: createSecureStorageService(),
     battery: createBatteryService(),
-    volume: createVolumeService(),
+    volume: createVolumeService(lifecycle),
     screen: createScreenService(),
     audio: createAudioService(),
     background: createBackgroundService(),
