@@ -26,7 +26,7 @@ const runtime = createRuntime({
 defineBackgroundTask(async () => {
   await runtime.loaded;
   await runtime.monitor.runBackgroundCycle();
-});
+}, deviceServices.lifecycle);
 
 function App(): ReactElement {
   // In an effect, because after a background launch the splash screen appears later than `loaded`.

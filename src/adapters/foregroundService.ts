@@ -38,11 +38,17 @@ export function createForegroundService(): BackgroundService {
       if (isRunningOrStarting()) return;
       const attempt = { requestedAtMs: performance.now(), hasTaskStarted: false };
       currentAttempt = attempt;
-      await BackgroundActions.start(() => {
-        attempt.hasTaskStarted = true;
-        // Never resolves: the library calls stop() when a task ends, even during a later night.
-        return new Promise(() => undefined);
-      }, SERVICE_OPTIONS);
+      try {
+        await BackgroundActions.start(() => {
+          attempt.hasTaskStarted = true;
+          // Never resolves: the library calls stop() when a task ends, even during a later night.
+          return new Promise(() => undefined);
+        }, SERVICE_OPTIONS);
+      } catch (error) {
+        // A start that is refused in the background must be repeated as soon as the app is opened.
+        currentAttempt = null;
+        throw error;
+      }
     },
     stop: () => {
       currentAttempt = null;

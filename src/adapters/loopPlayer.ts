@@ -73,12 +73,14 @@ export function createLoopPlayer(assetId: number, onStatusUpdate?: () => void): 
     }
     const activePlayer = (player ??= createNativePlayer());
     activePlayer.volume = volume;
-    if (activePlayer.playing && isAudioModeApplied) return;
+    const isPlaying = activePlayer.playing;
+    if (isPlaying && isAudioModeApplied) return;
 
     // Playback does not wait for applyAudioMode, so a slow call can neither delay the sound nor
-    // start it after stop().
+    // start it after stop(). A playing player is not played again: on iOS that can emit a status,
+    // whose tick calls this function.
     isAudioModeApplied = false;
-    await Promise.all([applyAudioMode(), callAsPromise(() => activePlayer.play())]);
+    await Promise.all([applyAudioMode(), isPlaying || callAsPromise(() => activePlayer.play())]);
     isAudioModeApplied = true;
   }
 
