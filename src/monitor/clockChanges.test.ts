@@ -198,3 +198,10 @@ describe.each([
     expect(getState().night).toMatchObject({ alerts: [], gaps: [] });
   });
 });
+
+test('the local time is read once a minute', async () => {
+  await launchNight('120@0');
+  const createFormatter = jest.spyOn(Intl, 'DateTimeFormat');
+  await advanceMinutes(3);
+  expect(createFormatter).toHaveBeenCalledTimes(3);
+});

@@ -25,22 +25,3 @@ export async function attemptCall(call: () => Promise<void>): Promise<boolean> {
     return false;
   }
 }
-
-/** Resolves to `fallback` when `call` throws, rejects or is still pending after `timeoutMs`. */
-export async function callWithTimeout<Value>(
-  call: () => Promise<Value>,
-  timeoutMs: number,
-  fallback: Value,
-): Promise<Value> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<Value>((resolve) => {
-    timer = setTimeout(() => resolve(fallback), timeoutMs);
-  });
-  try {
-    return await Promise.race([call(), timeout]);
-  } catch {
-    return fallback;
-  } finally {
-    clearTimeout(timer);
-  }
-}

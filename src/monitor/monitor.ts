@@ -44,7 +44,7 @@ export interface Monitor {
   playTestSound: () => Promise<void>;
   /** Polls the source in any mode. Resolves within 10 s and never rejects. */
   refreshReadings: () => Promise<void>;
-  /** Starts the monitor, polls once, evaluates and notifies audibly. Call after loadStores. */
+  /** Starts the monitor, polls once, evaluates and notifies. Call after loadStores. */
   runBackgroundCycle: () => Promise<void>;
 }
 
@@ -162,10 +162,11 @@ export function createMonitor({ services, stores, onTick }: MonitorDependencies)
     );
     subscriptions.push(
       services.lifecycle.subscribeToForeground(() => {
-        outputs.invalidateScreen();
+        outputs.invalidateOnForeground();
         tick();
       }),
     );
+    if (services.lifecycle.isInForeground()) outputs.invalidateOnForeground();
   }
 
   function start(): void {
@@ -189,8 +190,8 @@ export function createMonitor({ services, stores, onTick }: MonitorDependencies)
     tick();
     if (getState().mode === 'off') return;
     if (getState().mode === 'monitoring') await loop.joinPoll();
-    // The system can suspend the app as soon as this resolves, before the ramp reaches its sound.
-    runGuarded(() => updateOutputs(true));
+    // An app that runs only for this cycle is suspended again before the ramp reaches its sound.
+    runGuarded(() => updateOutputs(!loop.isRunningContinuously()));
     await Promise.all([outputs.waitForNotification(), loop.saveState()]);
   }
 

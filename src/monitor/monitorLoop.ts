@@ -1,5 +1,5 @@
 import { evaluateAlert } from '../domain/alerts/evaluateAlert';
-import { MINUTE_MS } from '../domain/time/durations';
+import { MINUTE_MS, SECOND_MS } from '../domain/time/durations';
 import { getLocalMinuteOfDay } from '../domain/time/localTime';
 import type { Services } from '../services/services';
 import { type MonitorData, selectAlert } from '../store/monitorStore';
@@ -17,6 +17,8 @@ import {
 } from './transitions';
 
 const CYCLE_INTERVAL_MS = MINUTE_MS;
+/** A longer interval between two ticks means that the app was suspended. */
+const MAX_TICK_INTERVAL_MS = 10 * SECOND_MS;
 
 interface LoopDependencies {
   services: Services;
@@ -39,6 +41,8 @@ interface MonitorLoop {
   commitChanges: (changes: Partial<MonitorData>) => void;
   /** Returns the start of the last cycle in which `advance` ran to its end. */
   getCompletedCycleAt: () => number;
+  /** Returns true when the app has been neither launched nor suspended for a whole cycle. */
+  isRunningContinuously: () => boolean;
   startPoll: () => Promise<void>;
   joinPoll: () => Promise<void>;
   saveState: () => Promise<void>;
@@ -55,6 +59,8 @@ export function createMonitorLoop(dependencies: LoopDependencies): MonitorLoop {
     onComplete: completePoll,
   });
   let lastActiveAt: number | null = null;
+  let resumedAt = Infinity;
+  let localTime: { epochMinute: number; minuteOfDay: number } | null = null;
   let cycleStartedAt = -Infinity;
   let completedCycleAt = -Infinity;
   let awaitingPollSince: number | null = null;
@@ -83,6 +89,7 @@ export function createMonitorLoop(dependencies: LoopDependencies): MonitorLoop {
     const previousActiveAt = lastActiveAt ?? now;
     const elapsedMs = now - previousActiveAt;
     lastActiveAt = now;
+    if (elapsedMs > MAX_TICK_INTERVAL_MS) resumedAt = now;
     if (elapsedMs < 0) {
       onClockChange(elapsedMs);
       commitChanges(compensateClockChange(getState(), elapsedMs, now));
@@ -102,6 +109,17 @@ export function createMonitorLoop(dependencies: LoopDependencies): MonitorLoop {
     onPollComplete();
   }
 
+  /** Each getLocalMinuteOfDay call creates a native formatter, which is too costly for each tick. */
+  function getCachedMinuteOfDay(now: number): number {
+    const epochMinute = Math.floor(now / MINUTE_MS);
+    if (localTime?.epochMinute !== epochMinute) {
+      // NaN is outside every quiet hours window, so a failure of Intl delays no alert.
+      const minuteOfDay = callWithFallback(() => getLocalMinuteOfDay(now), NaN);
+      localTime = { epochMinute, minuteOfDay };
+    }
+    return localTime.minuteOfDay;
+  }
+
   function evaluate(now: number): void {
     const state = getState();
     if (state.night === null) return;
@@ -110,8 +128,7 @@ export function createMonitorLoop(dependencies: LoopDependencies): MonitorLoop {
       treatments: stores.treatments.getState().treatments,
       settings: stores.settings.getState().settings,
       nightStartedAt: state.night.startedAt,
-      // NaN is outside every quiet hours window, so a failure of Intl delays no alert.
-      localMinuteOfDay: callWithFallback(() => getLocalMinuteOfDay(now), NaN),
+      localMinuteOfDay: getCachedMinuteOfDay(now),
       now,
     });
     if (alertState === state.alertState) return;
@@ -143,6 +160,7 @@ export function createMonitorLoop(dependencies: LoopDependencies): MonitorLoop {
     const { night, endedNight, previousLaunchSavedAt } = getState();
     lastActiveAt = previousLaunchSavedAt;
     const now = syncClock();
+    resumedAt = now;
     if (cycleStartedAt !== now) restartCycle(now);
     if (endedNight !== null || (hadRunningNight && night === null)) void saveState();
   }
@@ -154,6 +172,7 @@ export function createMonitorLoop(dependencies: LoopDependencies): MonitorLoop {
     restartCycle,
     commitChanges,
     getCompletedCycleAt: () => completedCycleAt,
+    isRunningContinuously: () => services.clock.getTime() - resumedAt >= CYCLE_INTERVAL_MS,
     startPoll,
     joinPoll,
     saveState,

@@ -1,7 +1,8 @@
 import { SECOND_MS } from '../domain/time/durations';
+import { callWithTimeout } from '../services/callWithTimeout';
 import type { FetchReadingsResult, GlucoseSourceClient } from '../services/glucoseSourceClient';
 import type { SettingsStore } from '../store/settingsStore';
-import { callWithTimeout, runGuarded } from './guardedCalls';
+import { runGuarded } from './guardedCalls';
 
 export const POLL_TIMEOUT_MS = 10 * SECOND_MS;
 

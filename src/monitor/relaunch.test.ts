@@ -82,6 +82,33 @@ test('without a night cancels a leftover watchdog', async () => {
   expect(harness.getPhone().watchdogScheduledAt).toBeNull();
 });
 
+describe('in the background with unreadable storage', () => {
+  async function launchUnreadable() {
+    const harness = createMonitorHarness('', await launchNight());
+    const { services, stores, monitor } = harness;
+    services.phone.setState({ isInForeground: false, isBackgroundRunning: true });
+    await services.notifications.scheduleWatchdog();
+    services.storage.readFailure = 'reject';
+    await loadStores(stores);
+    await monitor.runBackgroundCycle();
+    return harness;
+  }
+
+  test('keeps the watchdog and the background task of the running night', async () => {
+    const { getPhone } = await launchUnreadable();
+    expect(getPhone()).toMatchObject({
+      watchdogScheduledAt: FACTORY_TIME,
+      isBackgroundRunning: true,
+    });
+  });
+
+  test('cancels both when the app is opened', async () => {
+    const { services, getPhone } = await launchUnreadable();
+    services.phone.setState({ isInForeground: true });
+    expect(getPhone()).toMatchObject({ watchdogScheduledAt: null, isBackgroundRunning: false });
+  });
+});
+
 describe('with a 3 h old stored reading', () => {
   test('raises no alert when the first poll brings a fresh one', async () => {
     const previous = await launchNight('120@0');
@@ -166,5 +193,22 @@ describe('runBackgroundCycle in a new process', () => {
   test('does not poll without a night', async () => {
     const { services } = await runCycle('65@15', await launchMonitor());
     expect(services.glucoseSource.requestCount).toBe(0);
+  });
+});
+
+describe('runBackgroundCycle in the same process', () => {
+  test('keeps the silent stage while the monitor is ticking', async () => {
+    const { monitor, getPhone } = await launchNight('120@0 65@15');
+    await advanceMinutes(15);
+    await monitor.runBackgroundCycle();
+    expect(getPhone().alertNotification).toMatchObject({ title: 'Low', isAudible: false });
+  });
+
+  test.each([1, 15])('notifies audibly after a suspension of %i min', async (minutes) => {
+    const { monitor, getPhone } = await launchNight('120@0 65@6');
+    await advanceMinutes(5);
+    moveClock(minutes);
+    await monitor.runBackgroundCycle();
+    expect(getPhone().alertNotification).toMatchObject({ title: 'Low', isAudible: true });
   });
 });

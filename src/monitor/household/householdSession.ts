@@ -1,7 +1,7 @@
 import { createRemovedTrigger } from '../../domain/household/incomingAlert';
 import { SECOND_MS } from '../../domain/time/durations';
+import { callWithTimeout } from '../../services/callWithTimeout';
 import type { HouseholdClient, HouseholdResult } from '../../services/householdClient';
-import { callWithTimeout } from '../guardedCalls';
 import { createDeviceIdLoader } from './deviceId';
 import type { SyncContext } from './syncContext';
 

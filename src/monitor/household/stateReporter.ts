@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '../../domain/time/durations';
+import { callWithTimeout } from '../../services/callWithTimeout';
 import type { BatteryService, BatteryStatus } from '../../services/deviceServices';
-import { callWithTimeout } from '../guardedCalls';
 import type { HouseholdSession } from './householdSession';
 import type { SyncContext } from './syncContext';
 import { createSyncTask, type SyncTask } from './syncTask';

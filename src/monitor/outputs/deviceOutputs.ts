@@ -1,6 +1,6 @@
 import { SECOND_MS } from '../../domain/time/durations';
+import { callWithTimeout } from '../../services/callWithTimeout';
 import type { DeviceServices } from '../../services/deviceServices';
-import { callWithTimeout } from '../guardedCalls';
 import type { NotificationContent } from './notificationContent';
 import { createNotificationOutput } from './notificationOutput';
 import { createSyncedOutput } from './syncedOutput';
@@ -27,8 +27,11 @@ interface OutputTargets {
 interface DeviceOutputs {
   /** Drives every output towards `targets`. Never throws, and waits for no service. */
   applyTargets: (targets: OutputTargets, now: number) => { isSoundFailing: boolean };
-  /** A recreated Android activity loses its brightness and keep-awake flag. */
-  invalidateScreen: () => void;
+  /**
+   * Call when the app becomes visible. A recreated Android activity has lost its brightness and
+   * keep-awake flag, and an earlier process can have left its watchdog and background task.
+   */
+  invalidateOnForeground: () => void;
   isToneFailing: (now: number) => boolean;
   waitForNotification: () => Promise<void>;
 }
@@ -55,12 +58,16 @@ export function createDeviceOutputs(
     (isActive) => (isActive ? screen.activateKeepAwake() : screen.deactivateKeepAwake()),
     false,
   );
-  // These two outlive the process, so they have no initial value and each launch resets them.
-  const backgroundService = createSyncedOutput<boolean>((isActive) =>
-    isActive ? background.start(onBackgroundTick) : background.stop(),
+  // These two outlive the process. A background launch that cannot read the stored night must not
+  // cancel them, so only invalidateOnForeground resets them.
+  const backgroundService = createSyncedOutput<boolean>(
+    (isActive) => (isActive ? background.start(onBackgroundTick) : background.stop()),
+    false,
   );
-  const watchdog = createSyncedOutput<number | null>((completedCycleAt) =>
-    completedCycleAt === null ? notifications.cancelWatchdog() : notifications.scheduleWatchdog(),
+  const watchdog = createSyncedOutput<number | null>(
+    (completedCycleAt) =>
+      completedCycleAt === null ? notifications.cancelWatchdog() : notifications.scheduleWatchdog(),
+    null,
   );
 
   function applySound(targets: OutputTargets, now: number): boolean {
@@ -92,9 +99,8 @@ export function createDeviceOutputs(
 
   return {
     applyTargets,
-    invalidateScreen: () => {
-      brightness.invalidate();
-      keepAwake.invalidate();
+    invalidateOnForeground: () => {
+      [brightness, keepAwake, backgroundService, watchdog].forEach((output) => output.invalidate());
     },
     isToneFailing: tone.isFailing,
     waitForNotification: () =>

@@ -1,7 +1,8 @@
 import { convertToPercent } from '../../domain/checklist/percent';
 import { SECOND_MS } from '../../domain/time/durations';
+import { callWithTimeout } from '../../services/callWithTimeout';
 import type { VolumeService } from '../../services/deviceServices';
-import { attemptCall, callWithTimeout } from '../guardedCalls';
+import { attemptCall } from '../guardedCalls';
 
 const CALL_TIMEOUT_MS = SECOND_MS;
 
