@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 
-import { SECOND_MS } from '../../src/domain/time/durations';
+import { MINUTE_MS } from '../../src/domain/time/durations';
 import type { Runtime } from '../../src/runtime/createRuntime';
 import { seedFamily, type FamilyOptions } from '../demo/seedFamily';
 import type { FakePhone } from '../fakes/fakePhone';
@@ -11,7 +11,7 @@ import type { PreviewConfig } from './previewConfig';
 import { PHONE_KEY, PREVIEW_CONFIG_KEY } from './previewKeys';
 
 /** Short enough that the monitor does not record a step as a monitoring gap. */
-const CLOCK_STEP_MS = 20 * SECOND_MS;
+const CLOCK_STEP_MS = MINUTE_MS;
 
 /** The actions of the control panel and the end-to-end tests. */
 export interface PreviewControls {
@@ -42,11 +42,21 @@ export function createPreviewControls(
     return sendFeedControl(phone.getState().clockOffsetMs, scenario);
   }
 
-  async function suspendApp(durationMs: number): Promise<void> {
+  async function shiftClock(durationMs: number): Promise<void> {
     const clockOffsetMs = phone.getState().clockOffsetMs + durationMs;
     await sendFeedControl(clockOffsetMs);
     phone.setState({ clockOffsetMs });
     await runtime.monitor.refreshReadings();
+  }
+
+  /** Screens read the clock on each tick. */
+  function waitForTick(): Promise<void> {
+    return new Promise((resolve) => {
+      const unsubscribe = runtime.subscribeToTick(() => {
+        unsubscribe();
+        resolve();
+      });
+    });
   }
 
   async function eraseData(): Promise<void> {
@@ -60,7 +70,7 @@ export function createPreviewControls(
 
   return {
     updateFeed,
-    suspendApp,
+    suspendApp: (durationMs) => shiftClock(durationMs).then(waitForTick),
     eraseData,
     setScenario: async (scenario) => {
       await updateFeed(scenario);
@@ -68,8 +78,9 @@ export function createPreviewControls(
     },
     advanceClock: async (durationMs) => {
       for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= CLOCK_STEP_MS) {
-        await suspendApp(Math.min(remainingMs, CLOCK_STEP_MS));
+        await shiftClock(Math.min(remainingMs, CLOCK_STEP_MS));
       }
+      await waitForTick();
     },
     loadFamily: async (options) => {
       await eraseData();

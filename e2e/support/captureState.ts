@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { TYPOGRAPHY } from '../../src/theme/typography';
 import type { PreviewPhone } from './PreviewPhone';
 
 const OUTPUT_DIRECTORY = 'e2e/screenshots';
@@ -46,4 +47,16 @@ export async function switchToSmallPhone({ page }: PreviewPhone): Promise<void> 
   await page.setViewportSize(SMALL_VIEWPORT);
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 20, bottom: 0 } });
+}
+
+/** Imitates the system's 200 % text size, which the browser build ignores, up to each maxScale. */
+export async function switchToLargeText({ page }: PreviewPhone): Promise<void> {
+  const rules = Object.values(TYPOGRAPHY).map(({ fontSize, lineHeight, maxScale }) => {
+    const scale = Math.min(2, maxScale);
+    return `[style*="font-size: ${fontSize}px"] {
+      font-size: ${fontSize * scale}px !important;
+      line-height: ${lineHeight * scale}px !important;
+    }`;
+  });
+  await page.addStyleTag({ content: rules.join('\n') });
 }

@@ -1,9 +1,11 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useFocusEffect } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { use, useCallback, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTheme } from '../theme/ThemeProvider';
 import { useOverlayStore } from './overlayStore';
 
 const MIN_EDGE_PADDING_PX = 16;
@@ -14,6 +16,24 @@ interface ScreenFrameProps {
   /** Pinned to the bottom, above the keyboard. Holds the screen's main action. */
   footer?: ReactNode;
   children: ReactNode;
+}
+
+/** Fades scrolling content out above the footer, which also hints that there is more. */
+function BottomFade(): ReactElement {
+  const { background } = useTheme().colors;
+  return (
+    <LinearGradient
+      colors={[`${background}00`, background]}
+      style={{
+        position: 'absolute',
+        left: 0,
+        right: 0,
+        bottom: 0,
+        height: 16,
+        pointerEvents: 'none',
+      }}
+    />
+  );
 }
 
 /** Safe areas, keyboard avoidance and the footer, for a screen that supplies its own list. */
@@ -34,6 +54,7 @@ export function ScreenFrame({ footer, children }: ScreenFrameProps): ReactElemen
           onLayout={(event) => setContentBottomY(event.nativeEvent.layout.height)}
         >
           {children}
+          {footer !== undefined && <BottomFade />}
         </View>
         {footer !== undefined && (
           <View
