@@ -3,7 +3,7 @@ import type { Treatment } from './treatment';
 
 const MAX_UNCONFIRMED_DOSE_U = 15;
 
-export type DoseWarning = 'aboveCount' | 'largeDose';
+type DoseWarning = 'aboveCount' | 'largeDose';
 
 /** Returns the count after `draft` is saved. It replaces the treatment that has the same id. */
 export function previewInsulinCount(count: InsulinCount, draft: Treatment): InsulinCount {

@@ -10,7 +10,7 @@ import type { SaveStatus } from '../../../hooks/useSaveAction';
 import { getInsulinCount } from '../../../store/getInsulinCount';
 import { describeChange, describeDoseWarning, type DoseQuestion } from '../describeDose';
 
-export interface DoseConfirmation extends DoseQuestion {
+interface DoseConfirmation extends DoseQuestion {
   onConfirm: () => void;
   onClose: () => void;
 }
