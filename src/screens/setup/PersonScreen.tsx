@@ -1,23 +1,22 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
 import { DiscardSheet } from '../../components/DiscardSheet';
 import { navigateBack } from '../../components/navigation';
-import { Notice } from '../../components/Notice';
+import { SaveButton } from '../../components/SaveButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { SAVE_FAILED_MESSAGE, showToast } from '../../components/toast';
+import { showToast } from '../../components/toast';
 import type { PersonInput } from '../../domain/settings/personInput';
 import { useFormExit } from '../../hooks/useFormExit';
-import { useFormSave } from '../../hooks/useFormSave';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useSaveAction } from '../../hooks/useSaveAction';
 import { PersonFieldGroup } from './components/PersonFieldGroup';
 import { usePersonForm } from './hooks/usePersonForm';
 
 export function PersonScreen(): ReactElement {
   const { stores } = useRuntime();
   const form = usePersonForm();
-  const { saveStatus, runSave } = useFormSave();
+  const { status, runSave } = useSaveAction();
   const { requestExit, discardSheetProps } = useFormExit(form.formState.isDirty);
 
   async function savePerson({ personName, ...supplyDetails }: PersonInput): Promise<void> {
@@ -30,18 +29,7 @@ export function PersonScreen(): ReactElement {
   const submitForm = form.handleSubmit((person) => runSave(() => savePerson(person)));
 
   return (
-    <Screen
-      footer={
-        <>
-          {saveStatus === 'failed' && <Notice status="fail" title={SAVE_FAILED_MESSAGE} />}
-          <Button
-            label="Save"
-            isLoading={saveStatus === 'saving'}
-            onPress={() => void submitForm()}
-          />
-        </>
-      }
-    >
+    <Screen footer={<SaveButton status={status} onPress={() => void submitForm()} />}>
       <ScreenHeader title="Person and pump" subtitle="Who you care for" onBack={requestExit} />
       <PersonFieldGroup form={form} />
       <DiscardSheet {...discardSheetProps} />

@@ -11,7 +11,7 @@ import { GLUCOSE_UNIT_LABELS } from '../../domain/glucose/units';
 import type { PersonInput } from '../../domain/settings/personInput';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useFormExit } from '../../hooks/useFormExit';
-import { useFormSave } from '../../hooks/useFormSave';
+import { useSaveAction } from '../../hooks/useSaveAction';
 import { useProfile, useSettings } from '../../hooks/useSettings';
 import { PersonFieldGroup } from './components/PersonFieldGroup';
 import { SourceFormScreen } from './components/SourceFormScreen';
@@ -31,7 +31,7 @@ function SetupSteps(): ReactElement {
   const sourceForm = useSourceForm();
   const [submittedPerson, setSubmittedPerson] = useState<PersonInput | null>(null);
   const [unit, setUnit] = useState(useSettings().unit);
-  const { saveStatus, runSave } = useFormSave();
+  const { status, runSave } = useSaveAction();
   const finishSetup = useFinishSetup();
   const { requestExit, discardSheetProps } = useFormExit(
     personForm.formState.isDirty || sourceForm.isDirty,
@@ -64,8 +64,8 @@ function SetupSteps(): ReactElement {
       form={sourceForm}
       unit={unit}
       saveLabel="Start watching"
-      saveStatus={saveStatus}
-      onSave={(source) => runSave(() => finishSetup(submittedPerson, source, unit))}
+      saveStatus={status}
+      onSave={(source) => void runSave(() => finishSetup(submittedPerson, source, unit))}
     >
       <Field label="Unit">
         <ChoiceGroup

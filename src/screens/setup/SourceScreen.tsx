@@ -6,9 +6,9 @@ import { Notice } from '../../components/Notice';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { showToast } from '../../components/toast';
 import { useFormExit } from '../../hooks/useFormExit';
-import { useFormSave } from '../../hooks/useFormSave';
 import { useMonitorMode } from '../../hooks/useMonitorMode';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useSaveAction } from '../../hooks/useSaveAction';
 import { useSettings } from '../../hooks/useSettings';
 import { SourceFormScreen } from './components/SourceFormScreen';
 import { type ConnectedSource, useSourceForm } from './hooks/useSourceForm';
@@ -18,7 +18,7 @@ export function SourceScreen(): ReactElement {
   const { unit } = useSettings();
   const isMonitoring = useMonitorMode() === 'monitoring';
   const form = useSourceForm();
-  const { saveStatus, runSave } = useFormSave();
+  const { status, runSave } = useSaveAction();
   const { requestExit, discardSheetProps } = useFormExit(form.isDirty);
 
   async function saveSource({ source, token }: ConnectedSource): Promise<void> {
@@ -40,8 +40,8 @@ export function SourceScreen(): ReactElement {
         form={form}
         unit={unit}
         saveLabel="Save"
-        saveStatus={saveStatus}
-        onSave={(source) => runSave(() => saveSource(source))}
+        saveStatus={status}
+        onSave={(source) => void runSave(() => saveSource(source))}
       >
         {isMonitoring && (
           <Notice

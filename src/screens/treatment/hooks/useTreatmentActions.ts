@@ -4,9 +4,8 @@ import { navigateBack } from '../../../components/navigation';
 import { showToast, showUndoToast } from '../../../components/toast';
 import type { Treatment } from '../../../domain/treatments/treatment';
 import { buildTreatment, type TreatmentInput } from '../../../domain/treatments/treatmentForm';
-import { useFormSave } from '../../../hooks/useFormSave';
 import { useRuntime } from '../../../hooks/useRuntime';
-import type { SaveStatus } from '../../../hooks/useSaveAction';
+import { useSaveAction, type SaveStatus } from '../../../hooks/useSaveAction';
 import { getInsulinCount } from '../../../store/getInsulinCount';
 import { describeChange, describeDoseWarning, type DoseQuestion } from '../describeDose';
 
@@ -33,14 +32,14 @@ export function useTreatmentActions(original: Treatment | null): TreatmentAction
   // One id per form, so that retrying a write that timed out cannot store a second treatment.
   const [id] = useState(() => original?.id ?? services.crypto.createUuid());
   const [doseConfirmation, setDoseConfirmation] = useState<DoseConfirmation | null>(null);
-  const { saveStatus, runSave } = useFormSave();
+  const { status: saveStatus, runSave } = useSaveAction();
 
   function buildDraft(input: TreatmentInput): Treatment {
     return buildTreatment(input, { id, original, now: services.clock.getTime() });
   }
 
   function saveTreatment(input: TreatmentInput): void {
-    runSave(async () => {
+    void runSave(async () => {
       const treatment = buildDraft(input);
       const previousCount = getInsulinCount(stores);
       await (original ? treatments.updateTreatment(treatment) : treatments.addTreatment(treatment));
@@ -72,7 +71,7 @@ export function useTreatmentActions(original: Treatment | null): TreatmentAction
   }
 
   function deleteTreatment(treatment: Treatment): void {
-    runSave(async () => {
+    void runSave(async () => {
       const previousCount = getInsulinCount(stores);
       await treatments.deleteTreatment(treatment.id);
       navigateBack();
