@@ -60,7 +60,7 @@ export function createPreviewControls(
   }
 
   async function eraseData(): Promise<void> {
-    runtime.stop();
+    runtime.stopRuntime();
     const keys = await AsyncStorage.getAllKeys();
     await AsyncStorage.multiRemove(
       keys.filter((key) => key !== PREVIEW_CONFIG_KEY && key !== PHONE_KEY),

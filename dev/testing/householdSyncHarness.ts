@@ -17,7 +17,7 @@ interface HouseholdSyncHarness {
   stores: Stores;
   sync: HouseholdSync;
   getHousehold: Stores['household']['getState'];
-  /** Advances the clock, calling `sync.tick` once a second. */
+  /** Advances the clock, calling `sync.runDueTasks` once a second. */
   advanceTime: (durationMs: number) => Promise<void>;
   setMode: (mode: MonitorMode) => Promise<void>;
   /** Starts a new sync on the same storage and backend. */
@@ -30,12 +30,12 @@ async function launchSync(
 ): Promise<HouseholdSyncHarness> {
   const stores = await launchStores(services);
   const sync = createHouseholdSync({ services, stores });
-  sync.start();
+  sync.startSync();
 
   async function advanceTime(durationMs: number): Promise<void> {
     for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += SECOND_MS) {
       await jest.advanceTimersByTimeAsync(SECOND_MS);
-      sync.tick();
+      sync.runDueTasks();
     }
     await jest.advanceTimersByTimeAsync(0);
   }
@@ -53,7 +53,7 @@ async function launchSync(
       return advanceTime(0);
     },
     relaunch: () => {
-      sync.stop();
+      sync.stopSync();
       return launchSync(services, backend);
     },
   };

@@ -56,7 +56,7 @@ function serveTrace(services: FakeServices, trace: string): void {
 
 /** Creates a monitor that is neither loaded nor started. An empty `trace` leaves the source as is. */
 export function createMonitorHarness(trace: string, previous?: MonitorHarness): MonitorHarness {
-  previous?.monitor.stop();
+  previous?.monitor.stopTicking();
   const storage = createFakeStorage(previous?.services.storage.items);
   const services = { ...createFakeServices(), storage };
   serveTrace(services, trace);
@@ -74,7 +74,7 @@ export async function startMonitor(harness: MonitorHarness): Promise<MonitorHarn
     const source = { kind: 'standard', url: 'https://source.example/readings' } as const;
     await stores.settings.getState().saveSource(source, '');
   }
-  monitor.start();
+  monitor.startTicking();
   await advanceSeconds(0);
   return harness;
 }

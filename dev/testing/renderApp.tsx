@@ -39,7 +39,7 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  runningRuntimes.forEach((runtime) => runtime.stop());
+  runningRuntimes.forEach((runtime) => runtime.stopRuntime());
   runningRuntimes.clear();
 });
 
@@ -93,7 +93,7 @@ export async function renderApp({
     },
     closeApp: () => {
       view.unmount();
-      runtime.stop();
+      runtime.stopRuntime();
     },
   };
 }

@@ -31,7 +31,7 @@ export async function serveReadings(
     const { monitor, stores } = emberwatchPreview.runtime;
     // Lets a running poll finish, then drops its rows so that they cannot mix with the served ones.
     await monitor.refreshReadings();
-    stores.monitor.getState().update({ readings: [] });
+    stores.monitor.getState().applyChanges({ readings: [] });
     await monitor.refreshReadings();
   });
 }

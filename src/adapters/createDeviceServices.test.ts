@@ -137,7 +137,7 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  runtime.stop();
+  runtime.stopRuntime();
   await AsyncStorage.clear();
 });
 

@@ -37,7 +37,7 @@ test('stores the most severe reason that an alert reached', async () => {
 
 test('stores one alert for several firings', async () => {
   const harness = await launchNight(createFlatTrace(65, 10));
-  harness.monitor.snooze('low', 5);
+  harness.monitor.snoozeAlert('low', 5);
   await advanceMinutes(6);
   expect(getSavedAlerts(harness)).toHaveLength(1);
 });

@@ -143,7 +143,7 @@ describe('a clock that is set back an hour', () => {
 
   test('does not stretch a snooze', async () => {
     const { monitor, getState } = await launchNightWithRows('65@0');
-    monitor.snooze('low');
+    monitor.snoozeAlert('low');
     await suspendTimers(-60);
     await advanceMinutes(15);
     expect(selectAlert(getState())).toMatchObject({ status: 'ringing', reason: 'low' });
@@ -187,7 +187,7 @@ describe.each([
 
   test('a snooze lasts 15 elapsed minutes', async () => {
     const { monitor, getState } = await launchLondonNight('65@0');
-    monitor.snooze('low');
+    monitor.snoozeAlert('low');
     await advanceMinutes(16);
     expect(selectAlert(getState()).ramp.firedAt).toBe(startAt + 15 * MINUTE_MS);
   });

@@ -107,7 +107,7 @@ describe.each([
 describe('snooze', () => {
   test('stops the sound, dims the screen and dismisses the notification at once', async () => {
     const { monitor, getPhone } = await launchNight('50@0');
-    monitor.snooze('urgentLow');
+    monitor.snoozeAlert('urgentLow');
     expect(getPhone()).toMatchObject({
       toneVolume: null,
       brightness: 0.01,
@@ -120,14 +120,14 @@ describe('snooze', () => {
     [30, 30],
   ])('with durationMin %s fires again after %i min', async (durationMin, expectedMin) => {
     const { monitor, getState } = await launchNight(createFlatTrace(65, 40));
-    monitor.snooze('low', durationMin);
+    monitor.snoozeAlert('low', durationMin);
     await advanceMinutes(expectedMin);
     expect(selectRinging(getState()).ramp.firedAt).toBe(FACTORY_TIME + expectedMin * MINUTE_MS);
   });
 
   test('is overridden by an urgent reading in the same poll that delivers it', async () => {
     const { monitor, getPhone } = await launchNight('65@0 50@5');
-    monitor.snooze('low');
+    monitor.snoozeAlert('low');
     await advanceMinutes(5);
     expect(getPhone().toneVolume).toBe(0.1);
   });
@@ -160,7 +160,7 @@ describe('escalationId', () => {
   test('is null after a snooze', async () => {
     const { monitor, getState } = await launchNight('65@0');
     await advanceMinutes(5);
-    monitor.snooze('low');
+    monitor.snoozeAlert('low');
     expect(getState().escalationId).toBeNull();
   });
 
@@ -174,7 +174,7 @@ describe('escalationId', () => {
     const { monitor, getState } = await launchNight(createFlatTrace(65, 20));
     await advanceMinutes(5);
     const firstId = getState().escalationId;
-    monitor.snooze('low', 5);
+    monitor.snoozeAlert('low', 5);
     await advanceMinutes(10);
     expect([null, firstId]).not.toContain(getState().escalationId);
   });
@@ -194,7 +194,7 @@ test('calls onTick every second without a night', async () => {
 
 test('stop ends the ticks', async () => {
   const { monitor, onTick } = await launchMonitor();
-  monitor.stop();
+  monitor.stopTicking();
   await advanceSeconds(3);
   expect(onTick).not.toHaveBeenCalled();
 });

@@ -25,9 +25,9 @@ interface MonitorDependencies {
 /** Synchronous actions take effect at once. A failed write sets the store's `hasSaveFailed`. */
 export interface Monitor {
   /** Resumes the stored night or standby and starts ticking. Call after loadStores. Idempotent. */
-  start: () => void;
+  startTicking: () => void;
   /** Stops ticking for good and leaves the device as it is. It does not end the night. */
-  stop: () => void;
+  stopTicking: () => void;
   /** Starts a night. During a night it only replaces the stored `checklist`. */
   startNight: (checklist: CheckResult[]) => void;
   /** Does nothing during a night. */
@@ -35,7 +35,7 @@ export interface Monitor {
   /** Ends the night or standby. */
   endNight: () => void;
   /** `reason` is the one that the carer saw. `durationMin` defaults to getDefaultSnoozeMin. */
-  snooze: (reason: AlertReason, durationMin?: number) => void;
+  snoozeAlert: (reason: AlertReason, durationMin?: number) => void;
   dismissGapNotice: () => void;
   /** Plays the real ramp. Does nothing while a real alert rings. */
   startPreview: () => void;
@@ -51,20 +51,20 @@ export interface Monitor {
 export function createMonitor({ services, stores, onTick }: MonitorDependencies): Monitor {
   const { getState } = stores.monitor;
   const ringer = createRinger(stores);
-  const outputs = createDeviceOutputs(services, tick);
+  const outputs = createDeviceOutputs(services, handleTick);
   const loop = createMonitorLoop({
     services,
     stores,
-    onPollComplete: refresh,
+    onPollComplete: updateStateAndOutputs,
     onClockChange: ringer.shiftRamps,
   });
   const testSound = createTestSound({
-    onChange: refresh,
+    onChange: updateStateAndOutputs,
     isToneFailing: () => outputs.isToneFailing(services.clock.getTime()),
   });
   let status: 'created' | 'running' | 'stopped' = 'created';
   const earlySnoozeReasons: AlertReason[] = [];
-  // Subscribes before start(), because a tap on the Snooze action can be what launched the app.
+  // Subscribes before startTicking(), because a tap on the Snooze action can be what launched the app.
   const subscriptions: Unsubscribe[] = [];
   runGuarded(() =>
     subscriptions.push(services.notifications.subscribeToSnooze(handleSnoozeAction)),
@@ -72,7 +72,7 @@ export function createMonitor({ services, stores, onTick }: MonitorDependencies)
 
   function updateOutputs(forcesAudibleNotification: boolean): void {
     const now = services.clock.getTime();
-    const { mode, readings, update } = getState();
+    const { mode, readings, applyChanges } = getState();
     const { minVolume, unit } = stores.settings.getState().settings;
     const { ringing, alarmVolume } = ringer.updateStatus(now);
     const targets = {
@@ -83,17 +83,17 @@ export function createMonitor({ services, stores, onTick }: MonitorDependencies)
       notification: getNotificationContent(ringing, readings, unit),
       forcesAudibleNotification,
     };
-    update({ ringing, ...outputs.applyTargets(targets, now) });
+    applyChanges({ ringing, ...outputs.applyTargets(targets, now) });
   }
 
-  function refresh(): void {
+  function updateStateAndOutputs(): void {
     if (status !== 'running') return;
-    runGuarded(loop.advance);
+    runGuarded(loop.advanceCycle);
     runGuarded(() => updateOutputs(false));
   }
 
-  function tick(): void {
-    refresh();
+  function handleTick(): void {
+    updateStateAndOutputs();
     if (status === 'running') runGuarded(onTick);
   }
 
@@ -103,7 +103,7 @@ export function createMonitor({ services, stores, onTick }: MonitorDependencies)
   ): (...args: Args) => void {
     return (...args) => {
       action(loop.syncClock(), ...args);
-      refresh();
+      updateStateAndOutputs();
     };
   }
 
@@ -120,13 +120,13 @@ export function createMonitor({ services, stores, onTick }: MonitorDependencies)
     loop.commitChanges(applyAlertState(state, night, alertState, now));
   }
 
-  const snooze = createAction(applySnooze);
+  const requestSnooze = createAction(applySnooze);
 
   function handleSnoozeAction(snoozeReason: string): void {
     const { data: reason } = alertReasonSchema.safeParse(snoozeReason);
     if (reason === undefined) return;
     if (status === 'created') earlySnoozeReasons.push(reason);
-    else snooze(reason);
+    else requestSnooze(reason);
   }
 
   function startNight(now: number, checklist: CheckResult[]): void {
@@ -154,40 +154,40 @@ export function createMonitor({ services, stores, onTick }: MonitorDependencies)
         if (source !== previous.source || sourceToken !== previous.sourceToken) {
           void loop.startPoll();
         }
-        refresh();
+        updateStateAndOutputs();
       }),
       stores.household.subscribe(({ incomingAlert }, previous) => {
-        if (incomingAlert !== previous.incomingAlert) refresh();
+        if (incomingAlert !== previous.incomingAlert) updateStateAndOutputs();
       }),
     );
     subscriptions.push(
       services.lifecycle.subscribeToForeground(() => {
         outputs.invalidateOnForeground();
-        tick();
+        handleTick();
       }),
     );
     if (services.lifecycle.isInForeground()) outputs.invalidateOnForeground();
   }
 
-  function start(): void {
+  function startTicking(): void {
     if (status !== 'created') return;
     status = 'running';
-    const timer = setInterval(tick, TICK_INTERVAL_MS);
+    const timer = setInterval(handleTick, TICK_INTERVAL_MS);
     subscriptions.push(() => clearInterval(timer));
-    runGuarded(loop.resume);
+    runGuarded(loop.resumeFromStoredState);
     earlySnoozeReasons.forEach((reason) => applySnooze(loop.syncClock(), reason));
     runGuarded(subscribeToChanges);
-    refresh();
+    updateStateAndOutputs();
   }
 
-  function stop(): void {
+  function stopTicking(): void {
     status = 'stopped';
     subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
   }
 
   async function runBackgroundCycle(): Promise<void> {
-    start();
-    tick();
+    startTicking();
+    handleTick();
     if (getState().mode === 'off') return;
     if (getState().mode === 'monitoring') await loop.joinPoll();
     // An app that runs only for this cycle is suspended again before the ramp reaches its sound.
@@ -196,16 +196,16 @@ export function createMonitor({ services, stores, onTick }: MonitorDependencies)
   }
 
   return {
-    start,
-    stop,
+    startTicking,
+    stopTicking,
     startNight: createAction(startNight),
     startStandby: createAction(startStandby),
     endNight: createAction((now) => loop.commitChanges(leaveNight(getState(), now))),
-    snooze,
+    snoozeAlert: requestSnooze,
     dismissGapNotice: () => loop.commitChanges({ gapNotice: null }),
     startPreview: createAction(ringer.startPreview),
     stopPreview: createAction(ringer.stopPreview),
-    playTestSound: testSound.play,
+    playTestSound: testSound.playSound,
     refreshReadings: loop.joinPoll,
     runBackgroundCycle,
   };

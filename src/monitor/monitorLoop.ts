@@ -30,16 +30,16 @@ interface LoopDependencies {
 
 interface MonitorLoop {
   /** Continues from the loaded state. */
-  resume: () => void;
+  resumeFromStoredState: () => void;
   /** Returns the current time, after handling any gap or clock change since the last call. */
   syncClock: () => number;
   /** Starts a cycle if one is due, and evaluates the alert. Idempotent. */
-  advance: () => void;
+  advanceCycle: () => void;
   /** Starts a cycle now. In a night, evaluation waits for its poll, for at most POLL_TIMEOUT_MS. */
   restartCycle: (now: number) => void;
   /** Applies `changes` at once, and writes them to storage without waiting. */
   commitChanges: (changes: Partial<MonitorData>) => void;
-  /** Returns the start of the last cycle in which `advance` ran to its end. */
+  /** Returns the start of the last cycle in which `advanceCycle` ran to its end. */
   getCompletedCycleAt: () => number;
   /** Returns true when the app has been neither launched nor suspended for a whole cycle. */
   isRunningContinuously: () => boolean;
@@ -66,7 +66,7 @@ export function createMonitorLoop(dependencies: LoopDependencies): MonitorLoop {
   let awaitingPollSince: number | null = null;
 
   function commitChanges(changes: Partial<MonitorData>): void {
-    runGuarded(() => getState().update(changes));
+    runGuarded(() => getState().applyChanges(changes));
     void saveState();
   }
 
@@ -105,7 +105,7 @@ export function createMonitorLoop(dependencies: LoopDependencies): MonitorLoop {
     const now = syncClock();
     const changes = response ? applyPollResponse(getState(), response, now) : {};
     if (getState().mode === 'monitoring') commitChanges(changes);
-    else getState().update(changes);
+    else getState().applyChanges(changes);
     onPollComplete();
   }
 
@@ -120,7 +120,7 @@ export function createMonitorLoop(dependencies: LoopDependencies): MonitorLoop {
     return localTime.minuteOfDay;
   }
 
-  function evaluate(now: number): void {
+  function updateAlertState(now: number): void {
     const state = getState();
     if (state.night === null) return;
     const alertState = evaluateAlert(state.alertState, {
@@ -144,19 +144,19 @@ export function createMonitorLoop(dependencies: LoopDependencies): MonitorLoop {
   }
 
   // Intervals are compared by absolute value, so that they also expire when the clock is set back.
-  function advance(): void {
+  function advanceCycle(): void {
     const now = syncClock();
     if (Math.abs(now - cycleStartedAt) >= CYCLE_INTERVAL_MS) startCycle(now);
     if (awaitingPollSince !== null && Math.abs(now - awaitingPollSince) < POLL_TIMEOUT_MS) return;
     awaitingPollSince = null;
-    evaluate(now);
+    updateAlertState(now);
     assignEscalationId();
     completedCycleAt = cycleStartedAt;
   }
 
-  function resume(): void {
+  function resumeFromStoredState(): void {
     const hadRunningNight = getState().night !== null;
-    getState().update(resumeNight(getState(), stores.nights.getState().nights));
+    getState().applyChanges(resumeNight(getState(), stores.nights.getState().nights));
     const { night, endedNight, previousLaunchSavedAt } = getState();
     lastActiveAt = previousLaunchSavedAt;
     const now = syncClock();
@@ -166,9 +166,9 @@ export function createMonitorLoop(dependencies: LoopDependencies): MonitorLoop {
   }
 
   return {
-    resume,
+    resumeFromStoredState,
     syncClock,
-    advance,
+    advanceCycle,
     restartCycle,
     commitChanges,
     getCompletedCycleAt: () => completedCycleAt,

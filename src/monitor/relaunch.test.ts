@@ -53,7 +53,7 @@ test('resumes the sound without waiting for the source', async () => {
 
 test('resumes the snooze with its original end', async () => {
   const previous = await launchNight(LOW_TRACE);
-  previous.monitor.snooze('low');
+  previous.monitor.snoozeAlert('low');
   await advanceMinutes(10);
   const { getState } = await launchMonitor(LOW_TRACE, previous);
   await advanceMinutes(5);

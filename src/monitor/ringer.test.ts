@@ -73,7 +73,7 @@ describe('a household alert', () => {
   test('keeps ringing when the glucose alert is snoozed', async () => {
     const harness = await launchNight('65@0');
     receivePush(harness);
-    harness.monitor.snooze('low');
+    harness.monitor.snoozeAlert('low');
     expect(selectRinging(harness.getState()).kind).toBe('household');
   });
 });
@@ -126,7 +126,7 @@ describe('the preview', () => {
     const { monitor, getState } = await launchNight('120@0 65@1');
     monitor.startPreview();
     await advanceMinutes(1);
-    monitor.snooze('low');
+    monitor.snoozeAlert('low');
     expect(selectRinging(getState())).toBeNull();
   });
 

@@ -57,7 +57,7 @@ describe.each(Object.entries(FAULTS))('when a call %s', (_faultName, fault) => {
     });
 
     test.each([
-      ['a snooze', (monitor) => monitor.snooze('urgentLow')],
+      ['a snooze', (monitor) => monitor.snoozeAlert('urgentLow')],
       ['ending the night', (monitor) => monitor.endNight()],
     ])('%s stops the sound at once', async (_name, endAlarm) => {
       const { monitor, getPhone } = await launchFaultyMonitor();
@@ -126,7 +126,7 @@ describe.each(Object.entries(FAULTS))('when a call %s', (_faultName, fault) => {
 test('a failed stop of the tone is retried on the next tick', async () => {
   const { monitor, services, getPhone } = await launchNight('50@0');
   jest.spyOn(services.audio, 'stopTone').mockImplementationOnce(FAULTS.rejects);
-  monitor.snooze('urgentLow');
+  monitor.snoozeAlert('urgentLow');
   await advanceSeconds(1);
   expect(getPhone().toneVolume).toBeNull();
 });

@@ -28,13 +28,13 @@ export function createStateWriter(
   async function writeUntilCurrent(): Promise<void> {
     while (hasUnsavedChanges) {
       hasUnsavedChanges = false;
-      const { save, update, night, endedNight } = stores.monitor.getState();
+      const { saveState, applyChanges, night, endedNight } = stores.monitor.getState();
       const outcomes = await Promise.all([
-        attemptCall(() => save(clock.getTime())),
+        attemptCall(() => saveState(clock.getTime())),
         attemptCall(() => saveNight(endedNight)),
         attemptCall(() => saveNight(night)),
       ]);
-      runGuarded(() => update({ hasSaveFailed: outcomes.includes(false) }));
+      runGuarded(() => applyChanges({ hasSaveFailed: outcomes.includes(false) }));
     }
     pendingWrite = null;
   }

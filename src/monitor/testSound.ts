@@ -10,14 +10,14 @@ interface TestSoundDependencies {
 }
 
 interface TestSound {
-  play: () => Promise<void>;
+  playSound: () => Promise<void>;
   isActive: () => boolean;
 }
 
 export function createTestSound({ onChange, isToneFailing }: TestSoundDependencies): TestSound {
   let activeCount = 0;
 
-  async function play(): Promise<void> {
+  async function playSound(): Promise<void> {
     activeCount += 1;
     onChange();
     try {
@@ -31,5 +31,5 @@ export function createTestSound({ onChange, isToneFailing }: TestSoundDependenci
     }
   }
 
-  return { play, isActive: () => activeCount > 0 };
+  return { playSound, isActive: () => activeCount > 0 };
 }

@@ -14,14 +14,14 @@ export interface Runtime {
   loaded: Promise<void>;
   /** Calls `listener` on each tick of the monitor, about once a second. */
   subscribeToTick: (listener: () => void) => Unsubscribe;
-  stop: () => void;
+  stopRuntime: () => void;
 }
 
 /** Creates the runtime and starts it: a night that was running resumes without any screen. */
 export function createRuntime(services: Services): Runtime {
   const stores = createStores(services);
   const householdSync = createHouseholdSync({ services, stores });
-  const tickListeners = new Set([householdSync.tick]);
+  const tickListeners = new Set([householdSync.runDueTasks]);
   const monitor = createMonitor({
     services,
     stores,
@@ -30,8 +30,8 @@ export function createRuntime(services: Services): Runtime {
   const stopWatchingDevice = stores.deviceStatus.getState().startWatching();
 
   const loaded = loadStores(stores).then(() => {
-    monitor.start();
-    householdSync.start();
+    monitor.startTicking();
+    householdSync.startSync();
   });
 
   return {
@@ -44,9 +44,9 @@ export function createRuntime(services: Services): Runtime {
       tickListeners.add(listener);
       return () => void tickListeners.delete(listener);
     },
-    stop: () => {
-      monitor.stop();
-      householdSync.stop();
+    stopRuntime: () => {
+      monitor.stopTicking();
+      householdSync.stopSync();
       stopWatchingDevice();
     },
   };

@@ -41,7 +41,7 @@ interface HouseholdState extends Enrollment, AlertState {
   connection: 'unknown' | 'online' | 'offline';
   /** Null unless this phone's alert is escalated. */
   escalationStatus: EscalationStatus | null;
-  load: () => Promise<void>;
+  loadHousehold: () => Promise<void>;
   /** Rejects when the write fails, and then leaves the state unchanged. */
   saveEnrollment: (changes: Partial<Enrollment>) => Promise<void>;
   markRemoved: () => void;
@@ -87,7 +87,7 @@ export function createHouseholdStore(storage: VersionedStorage): HouseholdStore 
       incomingAlert: null,
       firedTriggerIds: [],
 
-      load: async () => {
+      loadHousehold: async () => {
         const [enrollment, members, alertState] = await Promise.all([
           storage.read(ENROLLMENT_KEY, enrollmentSchema),
           storage.read(MEMBERS_KEY, z.array(memberSchema)),

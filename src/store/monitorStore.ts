@@ -50,11 +50,11 @@ export interface MonitorData extends z.infer<typeof persistedStateSchema> {
 
 /** Screens only read this store. They change it through the monitor's actions. */
 interface MonitorState extends MonitorData {
-  load: () => Promise<void>;
+  loadState: () => Promise<void>;
   /** Writes the persisted fields. Rejects when the write fails. */
-  save: (now: number) => Promise<void>;
+  saveState: (now: number) => Promise<void>;
   /** Applies `changes` in memory. Notifies no subscriber when every value is identical. */
-  update: (changes: Partial<MonitorData>) => void;
+  applyChanges: (changes: Partial<MonitorData>) => void;
 }
 
 export type MonitorStore = StoreApi<MonitorState>;
@@ -89,16 +89,16 @@ export function selectAlert(state: MonitorData): ActiveAlert | null {
 export function createMonitorStore(storage: VersionedStorage): MonitorStore {
   return createStore<MonitorState>((set, get) => ({
     ...INITIAL_DATA,
-    load: async () => {
+    loadState: async () => {
       const { value } = await storage.read(MONITOR_KEY, storedValueSchema);
       if (value === null) return;
       const { savedAt, ...persistedState } = value;
       set({ ...persistedState, previousLaunchSavedAt: savedAt });
     },
     // Parsing strips the fields that are not persisted.
-    save: async (now) =>
+    saveState: async (now) =>
       storage.write(MONITOR_KEY, storedValueSchema.parse({ ...get(), savedAt: now })),
-    update: (changes) => {
+    applyChanges: (changes) => {
       if (!shallow(get(), { ...get(), ...changes })) set(changes);
     },
   }));

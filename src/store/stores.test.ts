@@ -113,8 +113,8 @@ describe.each(FIXTURE_KEYS)('when %s is corrupt', (corruptKey) => {
     const stores = await launchStores(services);
     const monitor = createMonitor({ services, stores, onTick: () => undefined });
 
-    monitor.start();
-    monitor.stop();
+    monitor.startTicking();
+    monitor.stopTicking();
 
     expect(stores.monitor.getState().mode).toBe('monitoring');
   });

@@ -49,8 +49,8 @@ export function createStores(services: DeviceServices): Stores {
 export async function loadStores(stores: Stores): Promise<void> {
   await Promise.all([
     stores.settings.getState().load(),
-    stores.monitor.getState().load(),
-    stores.household.getState().load(),
+    stores.monitor.getState().loadState(),
+    stores.household.getState().loadHousehold(),
     // Loads the treatments and nights too, since the snapshot decides how many are needed.
     stores.supplies.getState().load(),
   ]);

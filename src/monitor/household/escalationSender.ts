@@ -8,7 +8,7 @@ const RETRY_INTERVAL_MS = 15 * SECOND_MS;
 
 interface EscalationSender {
   /** Sends a new escalation at once, and repeats one that has not reached another phone. */
-  tick: () => void;
+  sendEscalationIfDue: () => void;
 }
 
 export function createEscalationSender(
@@ -24,7 +24,7 @@ export function createEscalationSender(
   const task = createSyncTask(services.clock, RETRY_INTERVAL_MS, async () => {
     const escalationId = currentId;
     if (escalationId === null) return;
-    const result = await session.requestAsMember((client, deviceId, householdId) =>
+    const result = await session.sendMemberRequest((client, deviceId, householdId) =>
       client.sendEscalation(deviceId, householdId, escalationId),
     );
     if (escalationId !== currentId) return;
@@ -32,16 +32,16 @@ export function createEscalationSender(
     else setStatus(result.failure === 'notMember' ? 'noRecipients' : 'failed');
   });
 
-  function tick(): void {
+  function sendEscalationIfDue(): void {
     const { escalationId } = stores.monitor.getState();
     if (escalationId !== currentId) {
       currentId = escalationId;
       setStatus(escalationId === null ? null : 'sending');
-      void task.run();
+      void task.requestRun();
     } else if (escalationId !== null && stores.household.getState().escalationStatus !== 'sent') {
-      task.runIfDue();
+      task.requestRunIfDue();
     }
   }
 
-  return { tick };
+  return { sendEscalationIfDue };
 }

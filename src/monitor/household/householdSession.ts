@@ -13,12 +13,12 @@ const NOT_MEMBER: HouseholdResult<never> = { ok: false, failure: 'notMember' };
 
 /** Supplies the credential to each request. No method rejects. */
 export interface HouseholdSession {
-  request: <Value>(
-    send: (client: HouseholdClient, deviceId: string) => Promise<HouseholdResult<Value>>,
+  sendRequest: <Value>(
+    callClient: (client: HouseholdClient, deviceId: string) => Promise<HouseholdResult<Value>>,
   ) => Promise<HouseholdResult<Value>>;
   /** Fails with `notMember` when this phone has no household, and records a removal. */
-  requestAsMember: <Value>(
-    send: (
+  sendMemberRequest: <Value>(
+    callClient: (
       client: HouseholdClient,
       deviceId: string,
       householdId: string,
@@ -29,11 +29,11 @@ export interface HouseholdSession {
 export function createHouseholdSession({ services, stores }: SyncContext): HouseholdSession {
   const loadDeviceId = createDeviceIdLoader(services);
 
-  const request: HouseholdSession['request'] = async (send) => {
+  const sendRequest: HouseholdSession['sendRequest'] = async (callClient) => {
     const client = services.household;
     if (client === null) return UNAVAILABLE;
     return callWithTimeout(
-      async () => send(client, await loadDeviceId()),
+      async () => callClient(client, await loadDeviceId()),
       REQUEST_TIMEOUT_MS,
       UNAVAILABLE,
     );
@@ -46,15 +46,17 @@ export function createHouseholdSession({ services, stores }: SyncContext): House
     if (stores.monitor.getState().mode === 'standby') fireAlert(createRemovedTrigger(now), now);
   }
 
-  const requestAsMember: HouseholdSession['requestAsMember'] = async (send) => {
+  const sendMemberRequest: HouseholdSession['sendMemberRequest'] = async (callClient) => {
     const { membership } = stores.household.getState();
     if (membership === null) return NOT_MEMBER;
-    const result = await request((client, deviceId) => send(client, deviceId, membership.id));
+    const result = await sendRequest((client, deviceId) =>
+      callClient(client, deviceId, membership.id),
+    );
     // Discards a response that belongs to a membership which ended while it was in flight.
     if (stores.household.getState().membership !== membership) return NOT_MEMBER;
     if (!result.ok && result.failure === 'notMember') handleRemoval();
     return result;
   };
 
-  return { request, requestAsMember };
+  return { sendRequest, sendMemberRequest };
 }

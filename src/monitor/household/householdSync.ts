@@ -9,10 +9,10 @@ import type { SyncContext } from './syncContext';
 
 export interface HouseholdSync extends MembershipActions {
   /** Reports this phone's state and subscribes to device events. Call it after the stores load. */
-  start: () => void;
-  stop: () => void;
+  startSync: () => void;
+  stopSync: () => void;
   /** Starts each request that is due, and returns without waiting for any. */
-  tick: () => void;
+  runDueTasks: () => void;
   /** Never rejects. A failure sets `connection` to `offline` and keeps the last-known list. */
   refreshMembers: () => Promise<void>;
   /** Stops the incoming alert at once, without waiting for storage or the backend. */
@@ -26,18 +26,18 @@ export function createHouseholdSync(context: SyncContext): HouseholdSync {
   const memberRefresher = createMemberRefresher(context, session);
   const inboxReader = createInboxReader(context, session);
   const escalationSender = createEscalationSender(context, session);
-  const { actions, retryPendingLeave } = createMembershipActions(context, session, synchronize);
+  const { actions, retryPendingLeave } = createMembershipActions(context, session, syncMembers);
   let subscriptions: Unsubscribe[] = [];
 
-  async function synchronize(): Promise<void> {
-    await reporter.run();
-    await memberRefresher.run();
+  async function syncMembers(): Promise<void> {
+    await reporter.requestRun();
+    await memberRefresher.requestRun();
   }
 
   function runAllTasks(): void {
-    void reporter.run();
-    void memberRefresher.run();
-    void inboxReader.run();
+    void reporter.requestRun();
+    void memberRefresher.requestRun();
+    void inboxReader.requestRun();
   }
 
   function handleModeChange(): void {
@@ -45,27 +45,27 @@ export function createHouseholdSync(context: SyncContext): HouseholdSync {
     runAllTasks();
   }
 
-  function tick(): void {
-    escalationSender.tick();
+  function runDueTasks(): void {
+    escalationSender.sendEscalationIfDue();
     retryPendingLeave();
     if (stores.household.getState().membership === null) return;
 
     const isActive =
       stores.monitor.getState().mode !== 'off' || services.lifecycle.isInForeground();
     // A lost end-of-night report would later ring the phones on standby, so it is always retried.
-    if (isActive || reporter.hasFailed()) reporter.runIfDue();
+    if (isActive || reporter.hasFailed()) reporter.requestRunIfDue();
     if (!isActive) return;
-    memberRefresher.runIfDue();
-    inboxReader.runIfDue();
+    memberRefresher.requestRunIfDue();
+    inboxReader.requestRunIfDue();
   }
 
-  function stop(): void {
+  function stopSync(): void {
     subscriptions.forEach((unsubscribe) => unsubscribe());
     subscriptions = [];
   }
 
-  function start(): void {
-    stop();
+  function startSync(): void {
+    stopSync();
     subscriptions = [
       services.lifecycle.subscribeToForeground(runAllTasks),
       services.battery.subscribe(() => void reporter.reportPowerChange()),
@@ -78,15 +78,15 @@ export function createHouseholdSync(context: SyncContext): HouseholdSync {
 
   function acknowledgeIncomingAlert(): void {
     stores.household.getState().clearAlert();
-    void inboxReader.run();
+    void inboxReader.requestRun();
   }
 
   return {
     ...actions,
-    start,
-    stop,
-    tick,
-    refreshMembers: memberRefresher.run,
+    startSync,
+    stopSync,
+    runDueTasks,
+    refreshMembers: memberRefresher.requestRun,
     acknowledgeIncomingAlert,
   };
 }

@@ -44,13 +44,13 @@ export function createInboxReader(
     if (stores.household.getState().incomingAlert !== null) return;
     await Promise.all(
       pushes.map((push) =>
-        session.requestAsMember((client, deviceId) => client.acknowledgePush(deviceId, push.id)),
+        session.sendMemberRequest((client, deviceId) => client.acknowledgePush(deviceId, push.id)),
       ),
     );
   }
 
   const task = createSyncTask(services.clock, INBOX_INTERVAL_MS, async () => {
-    const result = await session.requestAsMember((client, deviceId) =>
+    const result = await session.sendMemberRequest((client, deviceId) =>
       client.fetchPushes(deviceId),
     );
     trackStandbyOutage(!result.ok && result.failure !== 'notMember');

@@ -13,7 +13,7 @@ export function createMemberRefresher(
   session: HouseholdSession,
 ): SyncTask {
   return createSyncTask(services.clock, REFRESH_INTERVAL_MS, async () => {
-    const result = await session.requestAsMember((client, deviceId, householdId) =>
+    const result = await session.sendMemberRequest((client, deviceId, householdId) =>
       client.fetchMembers(deviceId, householdId),
     );
     const household = stores.household.getState();

@@ -19,17 +19,17 @@ export interface MembershipActions {
   leaveHousehold: () => Promise<void>;
 }
 
-/** `synchronize` reports this phone's state and then refreshes the member list. */
+/** `syncMembers` reports this phone's state and then refreshes the member list. */
 export function createMembershipActions(
   { services, stores }: SyncContext,
   session: HouseholdSession,
-  synchronize: () => Promise<void>,
+  syncMembers: () => Promise<void>,
 ): { actions: MembershipActions; retryPendingLeave: () => void } {
   const getHousehold = stores.household.getState;
 
   const leaveTask = createSyncTask(services.clock, LEAVE_RETRY_INTERVAL_MS, async () => {
     if (!getHousehold().isLeavePending) return;
-    const result = await session.request((client, deviceId) => client.leaveHousehold(deviceId));
+    const result = await session.sendRequest((client, deviceId) => client.leaveHousehold(deviceId));
     if (result.ok || result.failure === 'notMember') {
       await getHousehold().saveEnrollment({ isLeavePending: false });
     }
@@ -37,11 +37,11 @@ export function createMembershipActions(
 
   async function joinHousehold(code: string, label: string): Promise<HouseholdResult> {
     // A leave request that completed after the join would end the new membership.
-    await leaveTask.run();
+    await leaveTask.requestRun();
     if (getHousehold().isLeavePending) return { ok: false, failure: 'unavailable' };
 
     const { level, charging } = await readBatteryStatus(services.battery);
-    const result = await session.request((client, deviceId) =>
+    const result = await session.sendRequest((client, deviceId) =>
       client.joinHousehold(deviceId, code, { label, battery: level, charging }),
     );
     if (!result.ok) return result;
@@ -50,40 +50,42 @@ export function createMembershipActions(
       deviceLabel: label,
       wasRemoved: false,
     });
-    void synchronize();
+    void syncMembers();
     return SUCCESS;
   }
 
   async function createHousehold(label: string): Promise<HouseholdResult> {
-    const result = await session.request((client, deviceId) => client.createHousehold(deviceId));
+    const result = await session.sendRequest((client, deviceId) =>
+      client.createHousehold(deviceId),
+    );
     return result.ok ? joinHousehold(result.value.code, label) : result;
   }
 
   async function renameDevice(label: string): Promise<HouseholdResult> {
     await getHousehold().saveEnrollment({ deviceLabel: label });
-    void synchronize();
+    void syncMembers();
     return SUCCESS;
   }
 
   async function removeMember(memberId: string): Promise<HouseholdResult> {
-    const result = await session.requestAsMember((client, deviceId, householdId) =>
+    const result = await session.sendMemberRequest((client, deviceId, householdId) =>
       client.removeMember(deviceId, householdId, memberId),
     );
     if (result.ok) {
       const members = getHousehold().members.filter((member) => member.memberId !== memberId);
       getHousehold().setMembers(members, { shouldPersist: true });
-      void synchronize();
+      void syncMembers();
     }
     return result;
   }
 
   async function leaveHousehold(): Promise<void> {
     await getHousehold().saveEnrollment({ membership: null, isLeavePending: true });
-    void leaveTask.run();
+    void leaveTask.requestRun();
   }
 
   function retryPendingLeave(): void {
-    if (getHousehold().isLeavePending) leaveTask.runIfDue();
+    if (getHousehold().isLeavePending) leaveTask.requestRunIfDue();
   }
 
   return {

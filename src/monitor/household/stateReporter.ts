@@ -30,7 +30,7 @@ export function createStateReporter(
     if (stores.household.getState().membership === null) return;
     const { level, charging } = await readBatteryStatus(services.battery);
     lastCharging = charging;
-    const result = await session.requestAsMember((client, deviceId) =>
+    const result = await session.sendMemberRequest((client, deviceId) =>
       client.reportDevice(deviceId, {
         label: stores.household.getState().deviceLabel,
         battery: level,
@@ -44,7 +44,7 @@ export function createStateReporter(
 
   async function reportPowerChange(): Promise<void> {
     const { charging } = await readBatteryStatus(services.battery);
-    if (charging !== lastCharging) await task.run();
+    if (charging !== lastCharging) await task.requestRun();
   }
 
   return { ...task, reportPowerChange, hasFailed: () => hasFailed };

@@ -2,39 +2,39 @@ import type { ClockService } from '../../services/deviceServices';
 
 export interface SyncTask {
   /** Runs after any run in progress. Calls made in the meantime share one run. Never rejects. */
-  run: () => Promise<void>;
+  requestRun: () => Promise<void>;
   /** Runs when `intervalMs` has passed since the last run was requested. */
-  runIfDue: () => void;
+  requestRunIfDue: () => void;
 }
 
-/** Serializes `execute`, so that an older request never completes after a newer one. */
+/** Serializes `executeTask`, so that an older request never completes after a newer one. */
 export function createSyncTask(
   clock: ClockService,
   intervalMs: number,
-  execute: () => Promise<void>,
+  executeTask: () => Promise<void>,
 ): SyncTask {
   let lastRequestedAt = -Infinity;
   let lastRun = Promise.resolve();
   let isQueued = false;
 
-  function run(): Promise<void> {
+  function requestRun(): Promise<void> {
     lastRequestedAt = clock.getTime();
     if (isQueued) return lastRun;
     isQueued = true;
     lastRun = lastRun
       .then(() => {
         isQueued = false;
-        return execute();
+        return executeTask();
       })
       // A failed run is repeated at the next interval, and must not reach the monitor.
       .catch(() => undefined);
     return lastRun;
   }
 
-  function runIfDue(): void {
+  function requestRunIfDue(): void {
     // The absolute value keeps the task running after the clock is set back.
-    if (Math.abs(clock.getTime() - lastRequestedAt) >= intervalMs) void run();
+    if (Math.abs(clock.getTime() - lastRequestedAt) >= intervalMs) void requestRun();
   }
 
-  return { run, runIfDue };
+  return { requestRun, requestRunIfDue };
 }

@@ -36,7 +36,7 @@ describe('the ramp', () => {
 
   test('stops a player that starts after the snooze', async () => {
     const { monitor, services, getPhone } = await launchNight('50@0');
-    monitor.snooze('urgentLow');
+    monitor.snoozeAlert('urgentLow');
     await advanceSeconds(2);
     services.phone.setState({ toneVolume: 0.1 });
     await advanceSeconds(1);
@@ -76,7 +76,7 @@ describe('the system volume', () => {
   });
 
   test.each([
-    ['a snooze', (monitor) => monitor.snooze('low')],
+    ['a snooze', (monitor) => monitor.snoozeAlert('low')],
     ['the end of the night', (monitor) => monitor.endNight()],
   ])('is restored by %s', async (_name, endAlarm) => {
     const { monitor, getPhone } = await launchLowWithVolume(0.2);

@@ -23,7 +23,7 @@ function AnswerAlertButton(): ReactElement | null {
     case 'glucose': {
       const { reason } = ringing.alert;
       const label = `${ALERT_REASON_LABELS[reason]}: Snooze`;
-      return <Button size="large" label={label} onPress={() => monitor.snooze(reason)} />;
+      return <Button size="large" label={label} onPress={() => monitor.snoozeAlert(reason)} />;
     }
     case 'household':
       return (

@@ -28,7 +28,7 @@ export function GlucoseAlert({ alert }: { alert: RingingAlert }): ReactElement {
   const defaultSnoozeMin = getDefaultSnoozeMin(reason, { readings, settings });
 
   function snooze(durationMin: number): void {
-    monitor.snooze(reason, durationMin);
+    monitor.snoozeAlert(reason, durationMin);
     returnToModeScreen();
   }
 
