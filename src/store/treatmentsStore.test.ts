@@ -41,6 +41,16 @@ test('lists treatments newest first', async () => {
   expect(getTreatments()).toEqual([newerDose, dose]);
 });
 
+test('an update of givenAt moves the treatment to its sorted index', async () => {
+  const middleDose = createTreatment({ givenAt: dose.givenAt + 1 });
+  const newestDose = createTreatment({ givenAt: laterDose.givenAt + 1 });
+  await Promise.all([dose, middleDose, newestDose].map(actions.addTreatment));
+
+  await actions.updateTreatment(laterDose);
+
+  expect(getTreatments()).toEqual([newestDose, laterDose, middleDose]);
+});
+
 test('stores one treatment for two concurrent adds with the same id', async () => {
   await Promise.all([actions.addTreatment(dose), actions.addTreatment(laterDose)]);
   await relaunch();
@@ -146,6 +156,12 @@ describe.each([
 
   test('the count stays unknown across relaunches', async () => {
     await relaunch();
+
+    expect(getInsulinCountU(stores)).toBeNull();
+  });
+
+  test('the count stays unknown after another dose is added', async () => {
+    await actions.addTreatment(createTreatment({ givenAt: laterDose.givenAt }));
 
     expect(getInsulinCountU(stores)).toBeNull();
   });

@@ -56,6 +56,7 @@ export function createRecordCollection<Item>(
   const enqueue = createSerialQueue();
   /** `record` is null when the stored value is unreadable. */
   const entriesById = new Map<string, { key: string; record: Item | null }>();
+  let contents: CollectionContents<Item> = { records: [], unreadableRecords: [] };
   let unloadedKeys: string[] = [];
   /** Keys that may hold a copy of a record other than its current one. */
   const supersededKeys = new Set<string>();
@@ -68,18 +69,30 @@ export function createRecordCollection<Item>(
     return Number(key.slice(timeStartIndex, idStartIndex - 1));
   }
 
-  function filterKeysById(keys: Iterable<string>, id: string): string[] {
+  function filterKeysById(keys: readonly string[], id: string): string[] {
     const suffix = `:${id}`;
-    return [...keys].filter((key) => key.endsWith(suffix));
+    return keys.filter((key) => key.endsWith(suffix));
   }
 
   function publishContents(): void {
-    const contents: CollectionContents<Item> = { records: [], unreadableRecords: [] };
+    contents = { records: [], unreadableRecords: [] };
     for (const [id, { key, record }] of entriesById) {
       if (record === null) contents.unreadableRecords.push({ id, at: parseKeyTime(key) });
       else contents.records.push(record);
     }
     contents.records.sort(options.compareRecords);
+    options.onChange(contents);
+  }
+
+  /** Replaces `previous` with `record` without sorting the others again. Either may be null. */
+  function publishChange(id: string, previous: Item | null, record: Item | null): void {
+    const records = contents.records.filter((other) => other !== previous);
+    if (record !== null) {
+      const index = records.findIndex((other) => options.compareRecords(record, other) < 0);
+      records.splice(index === -1 ? records.length : index, 0, record);
+    }
+    const unreadableRecords = contents.unreadableRecords.filter((other) => other.id !== id);
+    contents = { records, unreadableRecords };
     options.onChange(contents);
   }
 
@@ -147,8 +160,8 @@ export function createRecordCollection<Item>(
         if (entry) supersededKeys.add(entry.key);
         supersededKeys.delete(key);
         entriesById.set(id, { key, record });
-        filterKeysById(supersededKeys, id).forEach(discardKey);
-        publishContents();
+        filterKeysById([...supersededKeys], id).forEach(discardKey);
+        publishChange(id, entry?.record ?? null, record);
       }),
 
     remove: (id) =>
@@ -156,11 +169,14 @@ export function createRecordCollection<Item>(
         const entry = entriesById.get(id);
         if (!entry) return;
         // Superseded copies go first, or an interrupted removal would bring one of them back.
-        const copyKeys = filterKeysById([...supersededKeys, ...unloadedKeys], id);
+        const copyKeys = [
+          ...filterKeysById([...supersededKeys], id),
+          ...filterKeysById(unloadedKeys, id),
+        ];
         await Promise.all(copyKeys.map(removeSupersededKey));
         await storage.remove(entry.key);
         entriesById.delete(id);
-        publishContents();
+        publishChange(id, entry.record, null);
       }),
   };
 }
