@@ -1,5 +1,5 @@
 import { createMember } from '../../../dev/testing/createMember';
-import { applyAlertTrigger, createOfflineTrigger, getSilentPhoneTriggers } from './incomingAlert';
+import { applyAlertTrigger, getSilentPhoneTriggers } from './incomingAlert';
 
 describe('getSilentPhoneTriggers', () => {
   const silentMember = createMember({ monitoringState: 'monitoring', lastSeenAgeSec: 1200 });
@@ -22,9 +22,10 @@ describe('getSilentPhoneTriggers', () => {
 
 describe('applyAlertTrigger', () => {
   const pushTrigger = { id: 'push-1', kind: 'push', title: 'Title', body: 'Body' } as const;
+  const silentPhoneTrigger = { id: 'silent-1', kind: 'silentPhone', title: '', body: '' } as const;
 
-  test('replaces the text of another kind with a push and keeps firedAt', () => {
-    const ringingAlert = applyAlertTrigger(null, createOfflineTrigger(0), 1000);
+  test('replaces the text of a silent phone with a push and keeps firedAt', () => {
+    const ringingAlert = applyAlertTrigger(null, silentPhoneTrigger, 1000);
     expect(applyAlertTrigger(ringingAlert, pushTrigger, 2000)).toEqual({
       kind: 'push',
       title: 'Title',
@@ -35,6 +36,6 @@ describe('applyAlertTrigger', () => {
 
   test('never replaces a ringing push', () => {
     const ringingAlert = applyAlertTrigger(null, pushTrigger, 1000);
-    expect(applyAlertTrigger(ringingAlert, createOfflineTrigger(0), 2000).kind).toBe('push');
+    expect(applyAlertTrigger(ringingAlert, silentPhoneTrigger, 2000).kind).toBe('push');
   });
 });

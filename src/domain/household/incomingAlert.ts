@@ -5,12 +5,11 @@ import { formatMinutes } from '../time/formatDuration';
 import { timestampSchema } from '../time/timestamp';
 import { getMonitoringMembers, type Member } from './member';
 
-/** The duration without contact after which a phone on standby rings. */
-export const OUTAGE_THRESHOLD_MS = 20 * MINUTE_MS;
+/** The time without a report from a monitoring phone after which a phone on standby rings. */
+const OUTAGE_THRESHOLD_MS = 20 * MINUTE_MS;
 
-/** `disconnected`: this phone is on standby but can no longer receive a push. */
 export const incomingAlertSchema = z.object({
-  kind: z.enum(['push', 'silentPhone', 'disconnected']),
+  kind: z.enum(['push', 'silentPhone']),
   firedAt: timestampSchema,
   title: z.string(),
   body: z.string(),
@@ -44,24 +43,6 @@ export function getSilentPhoneTriggers(members: readonly Member[]): AlertTrigger
         body: `${member.label} has not been in touch for ${formatMinutes(outageMinutes)}, so its alarms may be off. Please go and check.`,
       };
     });
-}
-
-export function createOfflineTrigger(offlineSince: number): AlertTrigger {
-  return {
-    id: `offline:${offlineSince}`,
-    kind: 'disconnected',
-    title: 'Standby is offline',
-    body: 'This phone can’t reach your household, so an unanswered alert would not ring here. Check its connection.',
-  };
-}
-
-export function createRemovedTrigger(removedAt: number): AlertTrigger {
-  return {
-    id: `removed:${removedAt}`,
-    kind: 'disconnected',
-    title: 'Standby has stopped',
-    body: 'This phone was removed from the household, so an unanswered alert would not ring here.',
-  };
 }
 
 /**

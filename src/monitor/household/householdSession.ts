@@ -1,4 +1,3 @@
-import { createRemovedTrigger } from '../../domain/household/incomingAlert';
 import { SECOND_MS } from '../../domain/time/durations';
 import { callWithTimeout } from '../../services/callWithTimeout';
 import type { HouseholdClient, HouseholdResult } from '../../services/householdClient';
@@ -39,13 +38,6 @@ export function createHouseholdSession({ services, stores }: SyncContext): House
     );
   };
 
-  function handleRemoval(): void {
-    const { markRemoved, fireAlert } = stores.household.getState();
-    const now = services.clock.getTime();
-    markRemoved();
-    if (stores.monitor.getState().mode === 'standby') fireAlert(createRemovedTrigger(now), now);
-  }
-
   const sendMemberRequest: HouseholdSession['sendMemberRequest'] = async (callClient) => {
     const { membership } = stores.household.getState();
     if (membership === null) return NOT_MEMBER;
@@ -54,7 +46,7 @@ export function createHouseholdSession({ services, stores }: SyncContext): House
     );
     // Discards a response that belongs to a membership which ended while it was in flight.
     if (stores.household.getState().membership !== membership) return NOT_MEMBER;
-    if (!result.ok && result.failure === 'notMember') handleRemoval();
+    if (!result.ok && result.failure === 'notMember') stores.household.getState().markRemoved();
     return result;
   };
 

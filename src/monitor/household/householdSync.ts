@@ -40,11 +40,6 @@ export function createHouseholdSync(context: SyncContext): HouseholdSync {
     void inboxReader.requestRun();
   }
 
-  function handleModeChange(): void {
-    inboxReader.resetOutage();
-    runAllTasks();
-  }
-
   function runDueTasks(): void {
     escalationSender.sendEscalationIfDue();
     retryPendingLeave();
@@ -70,7 +65,7 @@ export function createHouseholdSync(context: SyncContext): HouseholdSync {
       services.lifecycle.subscribeToForeground(runAllTasks),
       services.battery.subscribe(() => void reporter.reportPowerChange()),
       stores.monitor.subscribe((state, previousState) => {
-        if (state.mode !== previousState.mode) handleModeChange();
+        if (state.mode !== previousState.mode) runAllTasks();
       }),
     ];
     runAllTasks();

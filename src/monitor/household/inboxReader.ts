@@ -1,19 +1,10 @@
-import {
-  createOfflineTrigger,
-  OUTAGE_THRESHOLD_MS,
-  type Push,
-} from '../../domain/household/incomingAlert';
+import type { Push } from '../../domain/household/incomingAlert';
 import { SECOND_MS } from '../../domain/time/durations';
 import type { HouseholdSession } from './householdSession';
 import type { SyncContext } from './syncContext';
 import { createSyncTask, type SyncTask } from './syncTask';
 
 const INBOX_INTERVAL_MS = 15 * SECOND_MS;
-
-interface InboxReader extends SyncTask {
-  /** Restarts the count towards OUTAGE_THRESHOLD_MS, which covers one standby only. */
-  resetOutage: () => void;
-}
 
 /**
  * Rings for each new push. A push that has rung and is no longer ringing was acknowledged, so each
@@ -22,21 +13,7 @@ interface InboxReader extends SyncTask {
 export function createInboxReader(
   { services, stores }: SyncContext,
   session: HouseholdSession,
-): InboxReader {
-  let offlineSince: number | null = null;
-
-  function trackStandbyOutage(isOffline: boolean): void {
-    const isOnStandby = stores.monitor.getState().mode === 'standby';
-    if (!isOffline || !isOnStandby) {
-      offlineSince = null;
-      return;
-    }
-    const now = services.clock.getTime();
-    offlineSince ??= now;
-    if (now - offlineSince < OUTAGE_THRESHOLD_MS) return;
-    stores.household.getState().fireAlert(createOfflineTrigger(offlineSince), now);
-  }
-
+): SyncTask {
   async function handlePushes(pushes: Push[]): Promise<void> {
     for (const push of pushes) {
       stores.household.getState().fireAlert({ ...push, kind: 'push' }, services.clock.getTime());
@@ -49,17 +26,10 @@ export function createInboxReader(
     );
   }
 
-  const task = createSyncTask(services.clock, INBOX_INTERVAL_MS, async () => {
+  return createSyncTask(services.clock, INBOX_INTERVAL_MS, async () => {
     const result = await session.sendMemberRequest((client, deviceId) =>
       client.fetchPushes(deviceId),
     );
-    trackStandbyOutage(!result.ok && result.failure !== 'notMember');
     if (result.ok) await handlePushes(result.value);
   });
-
-  function resetOutage(): void {
-    offlineSince = null;
-  }
-
-  return { ...task, resetOutage };
 }

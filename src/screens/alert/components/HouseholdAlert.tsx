@@ -3,7 +3,6 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Users from 'lucide-react-native/icons/users';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 
 import type { Ramp } from '../../../domain/alerts/ramp';
@@ -19,7 +18,6 @@ import { RampProgress } from './RampProgress';
 const KIND_ICONS: Record<IncomingAlert['kind'], LucideIcon> = {
   push: BellRing,
   silentPhone: EyeOff,
-  disconnected: WifiOff,
 };
 
 interface HouseholdAlertProps {
@@ -31,13 +29,13 @@ export function HouseholdAlert({ alert, ramp }: HouseholdAlertProps): ReactEleme
   const { householdSync } = useRuntime();
   const returnToModeScreen = useReturnToModeScreen();
 
-  function acknowledge(): void {
+  function acknowledgeAlert(): void {
     householdSync.acknowledgeIncomingAlert();
     returnToModeScreen();
   }
 
   return (
-    <AlertFrame footer={<AnswerButton label="I’m up" icon={Check} onPress={acknowledge} />}>
+    <AlertFrame footer={<AnswerButton label="I’m up" icon={Check} onPress={acknowledgeAlert} />}>
       <AlertHeading icon={Users} subject="Household" firedAt={ramp.firedAt} title={alert.title} />
       <AlertMessage icon={KIND_ICONS[alert.kind]} detail={alert.body} />
       <RampProgress ramp={ramp} />

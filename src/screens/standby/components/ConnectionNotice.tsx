@@ -4,8 +4,6 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 
 import { Notice } from '../../../components/Notice';
-import { OUTAGE_THRESHOLD_MS } from '../../../domain/household/incomingAlert';
-import { MINUTE_MS } from '../../../domain/time/durations';
 import { useHousehold } from '../../../hooks/useHousehold';
 
 /** Explains why no push can reach this phone. */
@@ -19,7 +17,7 @@ export function ConnectionNotice(): ReactElement {
         status="fail"
         icon={WifiOff}
         title="Can’t reach your household"
-        detail={`Check this phone’s connection. It rings once if it stays offline for ${OUTAGE_THRESHOLD_MS / MINUTE_MS} min.`}
+        detail="Check this phone’s connection. Emberwatch keeps trying."
       />
     );
   }
