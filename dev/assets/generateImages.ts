@@ -1,7 +1,6 @@
-import { execFileSync } from 'node:child_process';
-
 import { chromium } from '@playwright/test';
 
+import { findChromium } from '../../e2e/support/findChromium';
 import { BRAND_MARK } from '../../src/theme/brandMark';
 
 const OUTPUT_DIRECTORY = 'assets/images';
@@ -52,8 +51,7 @@ const IMAGES = [
 ];
 
 async function generateImages(): Promise<void> {
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage();
     for (const { name, sizePx, layers } of IMAGES) {
