@@ -11,6 +11,7 @@ export const escalationResponseSchema = z.object({
 export type EscalationStatus = z.infer<typeof escalationResponseSchema>['status'];
 
 const pushSchema = z.object({
+  /** The escalation id. A phone rings once per id, even when the push is delivered again. */
   id: idSchema,
   title: z.string(),
   body: z.string(),

@@ -4,7 +4,7 @@ import { createServer, type ServerOptions } from './createServer';
 import { applyMigrations } from './postgres/applyMigrations';
 import { openDatabase } from './postgres/database';
 import { createPostgresRepository } from './postgres/postgresRepository';
-import { createInboxPushSender } from './push/inboxPushSender';
+import { createInboxPushSenderFactory } from './push/inboxPushSender';
 
 /** Migrates the database and composes the production server. Closing it closes the pool. */
 export async function createPostgresServer(
@@ -14,8 +14,8 @@ export async function createPostgresServer(
   await applyMigrations(databaseUrl);
   const database = openDatabase(databaseUrl);
   const repository = createPostgresRepository(database);
-  const pushSender = createInboxPushSender(repository, Date);
-  const server = createServer({ repository, pushSender, clock: Date }, options);
+  const getPushSender = createInboxPushSenderFactory(repository, Date);
+  const server = createServer({ repository, getPushSender, clock: Date }, options);
   server.addHook('onClose', () => database.close());
   return server;
 }

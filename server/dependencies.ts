@@ -8,6 +8,7 @@ export interface Clock {
 
 export interface Dependencies {
   repository: Repository;
-  pushSender: PushSender;
+  /** Returns the sender for one escalation. Each attempt at it has the same `escalationId`. */
+  getPushSender: (escalationId: string) => PushSender;
   clock: Clock;
 }

@@ -34,6 +34,10 @@ export function createInMemoryRepository(): Repository {
     );
   }
 
+  function deletePush(pushTarget: string, pushId: string): void {
+    pushes = pushes.filter((push) => push.pushTarget !== pushTarget || push.id !== pushId);
+  }
+
   function removeMember(householdId: string, memberId: string): void {
     const removedMember = listMembers(householdId).find((member) => member.id === memberId);
     if (!removedMember) return;
@@ -92,8 +96,10 @@ export function createInMemoryRepository(): Repository {
     },
 
     addPushes(newPushes) {
-      const memberTargets = new Set(members.map((member) => member.pushTarget));
-      pushes.unshift(...newPushes.filter((push) => memberTargets.has(push.pushTarget)));
+      for (const push of newPushes) {
+        deletePush(push.pushTarget, push.id);
+        if (members.some((member) => member.pushTarget === push.pushTarget)) pushes.unshift(push);
+      }
       return Promise.resolve();
     },
 
@@ -106,7 +112,7 @@ export function createInMemoryRepository(): Repository {
     },
 
     deletePush(pushTarget, pushId) {
-      pushes = pushes.filter((push) => push.pushTarget !== pushTarget || push.id !== pushId);
+      deletePush(pushTarget, pushId);
       return Promise.resolve();
     },
 

@@ -4,7 +4,7 @@ import { createServer, type ServerOptions } from '../../server/createServer';
 import { applyMigrations } from '../../server/postgres/applyMigrations';
 import { openDatabase } from '../../server/postgres/database';
 import { createPostgresRepository } from '../../server/postgres/postgresRepository';
-import { createInboxPushSender } from '../../server/push/inboxPushSender';
+import { createInboxPushSenderFactory } from '../../server/push/inboxPushSender';
 import type { PushSender } from '../../server/push/pushSender';
 import type { Repository } from '../../server/repository/repository';
 import { createInMemoryRepository } from './inMemoryRepository';
@@ -33,8 +33,11 @@ export function setUpServers(getRepository: () => Repository): CreateTestServer 
     const logLines: string[] = [];
     let now = START_TIME;
     const clock = { now: () => now };
+    const getPushSender = pushSender
+      ? () => pushSender
+      : createInboxPushSenderFactory(repository, clock);
     const server = createServer(
-      { repository, clock, pushSender: pushSender ?? createInboxPushSender(repository, clock) },
+      { repository, clock, getPushSender },
       { log: { level: 'info', stream: { write: (line) => logLines.push(line) } }, ...options },
     );
     servers.push(server);

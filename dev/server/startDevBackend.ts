@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { createPostgresServer } from '../../server/createPostgresServer';
 import { createServer, type ServerOptions } from '../../server/createServer';
-import { createInboxPushSender } from '../../server/push/inboxPushSender';
+import { createInboxPushSenderFactory } from '../../server/push/inboxPushSender';
 import { createInMemoryRepository } from './inMemoryRepository';
 
 // All preview and test traffic comes from one address, so the production rate limit is too low.
@@ -23,8 +23,8 @@ interface DevBackend {
 
 function createInMemoryServer(): FastifyInstance {
   const repository = createInMemoryRepository();
-  const pushSender = createInboxPushSender(repository, Date);
-  return createServer({ repository, pushSender, clock: Date }, SERVER_OPTIONS);
+  const getPushSender = createInboxPushSenderFactory(repository, Date);
+  return createServer({ repository, getPushSender, clock: Date }, SERVER_OPTIONS);
 }
 
 /** Serves the production routes and PushSender on loopback, with CORS for the browser preview. */

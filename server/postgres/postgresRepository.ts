@@ -58,7 +58,9 @@ export function createPostgresRepository({ runQuery, runTransaction }: Database)
                SELECT push.id, push."pushTarget", push.title, push.body, push."sentAt"
                FROM json_to_recordset($1)
                  AS push (id uuid, "pushTarget" uuid, title text, body text, "sentAt" timestamptz)
-               JOIN members ON members.push_target = push."pushTarget"`,
+               JOIN members ON members.push_target = push."pushTarget"
+               ON CONFLICT (push_target, id) DO UPDATE
+               SET title = excluded.title, body = excluded.body, sent_at = excluded.sent_at`,
         values: [JSON.stringify(rows)],
       });
     },

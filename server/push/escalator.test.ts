@@ -9,7 +9,8 @@ beforeEach(() => {
   jest.useFakeTimers({ now: 0 });
   pushSender = new FakePushSender();
   repository = createInMemoryRepository();
-  escalate = createEscalator({ repository, pushSender, clock: Date }, { warn: jest.fn() });
+  const dependencies = { repository, getPushSender: () => pushSender, clock: Date };
+  escalate = createEscalator(dependencies, { warn: jest.fn() });
 });
 afterEach(() => jest.useRealTimers());
 

@@ -3,6 +3,7 @@ import type { FastifyBaseLogger } from 'fastify';
 
 import type { Dependencies } from '../dependencies';
 import type { EscalationKey } from '../repository/repository';
+import type { PushSender } from './pushSender';
 
 // Three attempts and the save take at most 8.5 s, inside the app's 10 s request timeout.
 const MAX_SEND_ATTEMPT_COUNT = 3;
@@ -13,7 +14,7 @@ const SAVE_TIMEOUT_MS = 1000;
 const PUSH_TITLE = 'An alert needs you';
 const PUSH_BODY = 'Nobody has answered an alert on another phone. Please check now.';
 
-type Escalate = (key: EscalationKey, targets: string[]) => Promise<EscalationStatus>;
+type SendEscalation = (key: EscalationKey, targets: string[]) => Promise<EscalationStatus>;
 
 class TimeoutError extends Error {
   override readonly name = 'TimeoutError';
@@ -33,12 +34,15 @@ async function awaitWithTimeout(operation: Promise<void>, timeoutMs: number): Pr
 
 /** Returns a function that pushes `targets` unless the escalation has already been sent. */
 export function createEscalator(
-  { repository, pushSender, clock }: Dependencies,
+  { repository, getPushSender, clock }: Dependencies,
   logger: Pick<FastifyBaseLogger, 'warn'>,
-): Escalate {
+): SendEscalation {
   const pendingEscalations = new Map<string, Promise<EscalationStatus>>();
 
-  async function sendWithRetries(targets: string[]): Promise<EscalationStatus> {
+  async function sendWithRetries(
+    pushSender: PushSender,
+    targets: string[],
+  ): Promise<EscalationStatus> {
     for (let attempt = 1; attempt <= MAX_SEND_ATTEMPT_COUNT; attempt += 1) {
       try {
         await awaitWithTimeout(pushSender.send(targets, PUSH_TITLE, PUSH_BODY), SEND_TIMEOUT_MS);
@@ -54,8 +58,8 @@ export function createEscalator(
     if ((await repository.getEscalationStatus(key)) === 'sent') return 'sent';
     if (targets.length === 0) return 'noRecipients';
 
-    // Sending precedes saving, so a failure between the two can duplicate a push but not lose it.
-    const status = await sendWithRetries(targets);
+    // Sending precedes saving, so a failure between the two can repeat a push but not lose it.
+    const status = await sendWithRetries(getPushSender(key.escalationId), targets);
     try {
       const save = repository.saveEscalationStatus(key, status, clock.now());
       await awaitWithTimeout(save, SAVE_TIMEOUT_MS);

@@ -1,17 +1,18 @@
-import { randomUUID } from 'node:crypto';
-
-import type { Clock } from '../dependencies';
+import type { Clock, Dependencies } from '../dependencies';
 import type { Repository } from '../repository/repository';
-import type { PushSender } from './pushSender';
 
-/** Stores the message in each target's inbox, which the phone polls. */
-export function createInboxPushSender(repository: Repository, clock: Clock): PushSender {
-  return {
+/**
+ * Each sender stores its message in the targets' inboxes, which the phones poll. The push id is the
+ * escalation id, so a retry after a write that completed late cannot ring a phone twice.
+ */
+export function createInboxPushSenderFactory(
+  repository: Repository,
+  clock: Clock,
+): Dependencies['getPushSender'] {
+  return (escalationId) => ({
     send(targets, title, body) {
-      const sentAt = clock.now();
-      return repository.addPushes(
-        targets.map((pushTarget) => ({ id: randomUUID(), pushTarget, title, body, sentAt })),
-      );
+      const push = { id: escalationId, title, body, sentAt: clock.now() };
+      return repository.addPushes(targets.map((pushTarget) => ({ ...push, pushTarget })));
     },
-  };
+  });
 }

@@ -49,7 +49,7 @@ export interface Repository {
   listHouseholdMembers(deviceIdHash: string): Promise<MemberRecord[]>;
   /** Also deletes the member's pushes, and the household when no member remains. */
   removeMember(householdId: string, memberId: string): Promise<void>;
-  /** Skips each push whose target is no longer a member. */
+  /** Replaces a push with the same id and target. Skips a target that is no longer a member. */
   addPushes(pushes: PushRecord[]): Promise<void>;
   /** Returns the device's pushes newest first, or null for a non-member. */
   listPushes(deviceIdHash: string, sentAfter: number): Promise<PushRecord[] | null>;

@@ -118,6 +118,37 @@ describeEachRepository((createTestServer) => {
     });
   });
 
+  describe('when an inbox write commits but is reported as failed', () => {
+    let repository, id, first, second;
+    beforeEach(async () => {
+      let server;
+      ({ server, repository } = createTestServer());
+      ({ id, first, second } = await createTestHousehold(server));
+      const { addPushes } = repository;
+      jest.spyOn(repository, 'addPushes').mockImplementation(async (pushes) => {
+        await addPushes(pushes);
+        throw new Error('connection lost');
+      });
+    });
+    afterEach(() => jest.restoreAllMocks());
+
+    test('stores one push for the three attempts', async () => {
+      await first.escalate(id);
+
+      expect(await second.listPushes()).toHaveLength(1);
+    });
+
+    test('reuses the id of an acknowledged push when the escalation is repeated', async () => {
+      await first.escalate(id, ESCALATION_ID);
+      const [push] = await second.listPushes();
+      await second.request('DELETE', `/devices/${second.id}/pushes/${push.id}`);
+
+      await first.escalate(id, ESCALATION_ID);
+
+      expect(await second.listPushes()).toEqual([push]);
+    });
+  });
+
   describe('with a failing PushSender', () => {
     let pushSender, id, first;
     beforeEach(async () => {

@@ -25,13 +25,13 @@ CREATE TABLE members (
 CREATE INDEX ON members (household_id);
 
 CREATE TABLE pushes (
-  id uuid PRIMARY KEY,
   push_target uuid NOT NULL REFERENCES members (push_target) ON DELETE CASCADE,
+  id uuid NOT NULL,
   title text NOT NULL,
   body text NOT NULL,
-  sent_at timestamptz NOT NULL
+  sent_at timestamptz NOT NULL,
+  PRIMARY KEY (push_target, id)
 );
-CREATE INDEX ON pushes (push_target);
 
 CREATE TABLE escalations (
   household_id uuid NOT NULL REFERENCES households ON DELETE CASCADE,
