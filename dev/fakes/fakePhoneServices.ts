@@ -61,8 +61,8 @@ export function createFakePhoneServices(phone: FakePhone): FakePhoneServices {
       isTonePlaying: () => phone.getState().toneVolume !== null,
     },
     background: {
-      start: () => writeState({ isBackgroundRunning: true }),
-      stop: () => writeState({ isBackgroundRunning: false }),
+      startKeepAlive: () => writeState({ isBackgroundRunning: true }),
+      stopKeepAlive: () => writeState({ isBackgroundRunning: false }),
     },
     lifecycle: {
       isInForeground: () => phone.getState().isInForeground,

@@ -33,7 +33,7 @@ function IosSpinner(props: DateTimePickerProps): ReactNode {
  */
 function AndroidDialogs(props: DateTimePickerProps): ReactNode {
   const { mode, value, maximumValue, onChange, onClose } = props;
-  const close = useEffectEvent(() => onClose());
+  const closePicker = useEffectEvent(() => onClose());
   const selectDate = useEffectEvent((date: Date) => {
     onChange(startOfMinute(date).getTime());
     onClose();
@@ -49,7 +49,7 @@ function AndroidDialogs(props: DateTimePickerProps): ReactNode {
       function handleResult(selectedDate: Date | null): void {
         if (openDialogMode === null) return;
         openDialogMode = null;
-        if (selectedDate === null) close();
+        if (selectedDate === null) closePicker();
         else if (dialogMode === 'date') openDialog('time', selectedDate);
         else selectDate(selectedDate);
       }

@@ -4,5 +4,5 @@ import { createLoopPlayer } from './loopPlayer';
 
 export function createAudioService(): AudioService {
   const player = createLoopPlayer(alertTone);
-  return { playTone: player.play, stopTone: player.stop, isTonePlaying: player.isPlaying };
+  return { playTone: player.playLoop, stopTone: player.stopLoop, isTonePlaying: player.isPlaying };
 }

@@ -36,17 +36,17 @@ describe('periodic task', () => {
     defineBackgroundTask(jest.fn(), createFakeDeviceServices().lifecycle);
     const [taskName] = defineTask.mock.calls[0];
 
-    await background.start(onTick);
-    await background.start(onTick);
+    await background.startKeepAlive(onTick);
+    await background.startKeepAlive(onTick);
 
     expect(registerTaskAsync.mock.calls).toEqual([[taskName, { minimumInterval: 15 }]]);
   });
 
   test('is registered again after a rejection', async () => {
     registerTaskAsync.mockRejectedValueOnce(new Error('Scheduler unavailable'));
-    await expect(background.start(onTick)).rejects.toThrow('Scheduler unavailable');
+    await expect(background.startKeepAlive(onTick)).rejects.toThrow('Scheduler unavailable');
 
-    await background.start(onTick);
+    await background.startKeepAlive(onTick);
 
     expect(registerTaskAsync).toHaveBeenCalledTimes(2);
   });
@@ -54,13 +54,13 @@ describe('periodic task', () => {
   test('does not delay the primary mechanism while registration hangs', () => {
     registerTaskAsync.mockReturnValue(new Promise(() => {}));
 
-    background.start(onTick);
+    background.startKeepAlive(onTick);
 
     expect(Platform.OS === 'ios' ? player.play : BackgroundActions.start).toHaveBeenCalled();
   });
 
   test('is unregistered on stop, including one left by a previous process', async () => {
-    await background.stop();
+    await background.stopKeepAlive();
 
     expect(unregisterTaskAsync).toHaveBeenCalledTimes(1);
   });
@@ -69,22 +69,22 @@ describe('periodic task', () => {
 if (Platform.OS === 'ios') {
   describe('silent playback', () => {
     test('loops from start', async () => {
-      await background.start(onTick);
+      await background.startKeepAlive(onTick);
 
       expect(player).toMatchObject({ playing: true, loop: true });
     });
 
     test('restarts after an interruption', async () => {
-      await background.start(onTick);
+      await background.startKeepAlive(onTick);
       player.emitStatus({ playing: false });
 
-      await background.start(onTick);
+      await background.startKeepAlive(onTick);
 
       expect(player.playing).toBe(true);
     });
 
     test('calls onTick for each status event during playback', async () => {
-      await background.start(onTick);
+      await background.startKeepAlive(onTick);
 
       player.emitStatus({ playing: true });
       player.emitStatus({ playing: true });
@@ -93,7 +93,7 @@ if (Platform.OS === 'ios') {
     });
 
     test('calls onTick once for repeated paused events', async () => {
-      await background.start(onTick);
+      await background.startKeepAlive(onTick);
       player.emitStatus({ playing: true });
       onTick.mockClear();
 
@@ -106,7 +106,7 @@ if (Platform.OS === 'ios') {
     // Each play() registers a new time observer, whose status event is another tick.
     test('is not played again while the audio mode is pending', () => {
       setAudioModeAsync.mockReturnValue(new Promise(() => {}));
-      const handleTick = () => void background.start(handleTick);
+      const handleTick = () => void background.startKeepAlive(handleTick);
       handleTick();
 
       player.emitStatus({ playing: true });
@@ -115,9 +115,9 @@ if (Platform.OS === 'ios') {
     });
 
     test('ends on stop', async () => {
-      await background.start(onTick);
+      await background.startKeepAlive(onTick);
 
-      await background.stop();
+      await background.stopKeepAlive();
 
       expect(player.playing).toBe(false);
     });
@@ -132,7 +132,7 @@ if (Platform.OS === 'android') {
     }
 
     test('starts with the specialUse type and the generated icon', async () => {
-      await background.start(onTick);
+      await background.startKeepAlive(onTick);
 
       expect(BackgroundActions.start.mock.calls[0][1]).toMatchObject({
         foregroundServiceType: ['specialUse'],
@@ -141,55 +141,55 @@ if (Platform.OS === 'android') {
     });
 
     test('starts once for concurrent calls', async () => {
-      await Promise.all([background.start(onTick), background.start(onTick)]);
+      await Promise.all([background.startKeepAlive(onTick), background.startKeepAlive(onTick)]);
 
       expect(BackgroundActions.start).toHaveBeenCalledTimes(1);
     });
 
     test('is not restarted while its task runs', async () => {
-      await background.start(onTick);
+      await background.startKeepAlive(onTick);
       runHeadlessTask();
       jest.advanceTimersByTime(60_000);
 
-      await background.start(onTick);
+      await background.startKeepAlive(onTick);
 
       expect(BackgroundActions.start).toHaveBeenCalledTimes(1);
     });
 
     test('is restarted when its task has not started within 10 s', async () => {
-      await background.start(onTick);
+      await background.startKeepAlive(onTick);
       jest.advanceTimersByTime(10_000);
 
-      await background.start(onTick);
+      await background.startKeepAlive(onTick);
 
       expect(BackgroundActions.start).toHaveBeenCalledTimes(2);
     });
 
     test('starts on the next call after Android refused it in the background', async () => {
       BackgroundActions.start.mockRejectedValueOnce(new Error('Start not allowed'));
-      await expect(background.start(onTick)).rejects.toThrow('Start not allowed');
+      await expect(background.startKeepAlive(onTick)).rejects.toThrow('Start not allowed');
 
-      await background.start(onTick);
+      await background.startKeepAlive(onTick);
 
       expect(BackgroundActions.start).toHaveBeenCalledTimes(2);
     });
 
     test('starts for the next night when the previous task started after stop', async () => {
-      await background.start(onTick);
-      await background.stop();
+      await background.startKeepAlive(onTick);
+      await background.stopKeepAlive();
       runHeadlessTask();
 
-      await background.start(onTick);
+      await background.startKeepAlive(onTick);
 
       expect(BackgroundActions.start).toHaveBeenCalledTimes(2);
     });
 
     test('is stopped explicitly, with its task left pending', async () => {
       const onTaskEnd = jest.fn();
-      await background.start(onTick);
+      await background.startKeepAlive(onTick);
       runHeadlessTask().then(onTaskEnd);
 
-      await background.stop();
+      await background.stopKeepAlive();
       await jest.runAllTimersAsync();
 
       expect(BackgroundActions.stop).toHaveBeenCalledTimes(1);

@@ -12,11 +12,11 @@ function createSilentPlayback(): BackgroundService {
   const player = createLoopPlayer(silence, () => tickListener?.());
 
   return {
-    start: (onTick) => {
+    startKeepAlive: (onTick) => {
       tickListener = onTick;
-      return player.play(1);
+      return player.playLoop(1);
     },
-    stop: player.stop,
+    stopKeepAlive: player.stopLoop,
   };
 }
 
@@ -34,12 +34,12 @@ export function createBackgroundService(): BackgroundService {
 
   return {
     // Both mechanisms start concurrently, so that a failure of one does not prevent the other.
-    start: async (onTick) => {
-      await Promise.all([keepAlive.start(onTick), registerTaskOnce()]);
+    startKeepAlive: async (onTick) => {
+      await Promise.all([keepAlive.startKeepAlive(onTick), registerTaskOnce()]);
     },
-    stop: async () => {
+    stopKeepAlive: async () => {
       registration = null;
-      await Promise.all([keepAlive.stop(), unregisterBackgroundTask()]);
+      await Promise.all([keepAlive.stopKeepAlive(), unregisterBackgroundTask()]);
     },
   };
 }

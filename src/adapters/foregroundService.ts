@@ -34,7 +34,7 @@ export function createForegroundService(): BackgroundService {
   }
 
   return {
-    start: async () => {
+    startKeepAlive: async () => {
       if (isRunningOrStarting()) return;
       const attempt = { requestedAtMs: performance.now(), hasTaskStarted: false };
       currentAttempt = attempt;
@@ -50,7 +50,7 @@ export function createForegroundService(): BackgroundService {
         throw error;
       }
     },
-    stop: () => {
+    stopKeepAlive: () => {
       currentAttempt = null;
       return BackgroundActions.stop();
     },

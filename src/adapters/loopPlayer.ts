@@ -8,8 +8,8 @@ import { SECOND_MS } from '../domain/time/durations';
 
 interface LoopPlayer {
   /** Applies `volume` and starts playback unless it is running. */
-  play: (volume: number) => Promise<void>;
-  stop: () => Promise<void>;
+  playLoop: (volume: number) => Promise<void>;
+  stopLoop: () => Promise<void>;
   isPlaying: () => boolean;
 }
 
@@ -64,7 +64,7 @@ export function createLoopPlayer(assetId: number, onStatusUpdate?: () => void): 
     stoppedPlayer?.release();
   }
 
-  async function play(volume: number): Promise<void> {
+  async function playLoop(volume: number): Promise<void> {
     if (playbackError !== null) {
       // A native player does not recover from an error, so the next call creates a new one.
       const message = `Playback of asset ${assetId} failed: ${playbackError}`;
@@ -77,7 +77,7 @@ export function createLoopPlayer(assetId: number, onStatusUpdate?: () => void): 
     if (isPlaying && isAudioModeApplied) return;
 
     // Playback does not wait for applyAudioMode, so a slow call can neither delay the sound nor
-    // start it after stop(). A playing player is not played again: on iOS that can emit a status,
+    // start it after stopLoop. A playing player is not played again: on iOS that can emit a status,
     // whose tick calls this function.
     isAudioModeApplied = false;
     await Promise.all([applyAudioMode(), isPlaying || callAsPromise(() => activePlayer.play())]);
@@ -85,8 +85,8 @@ export function createLoopPlayer(assetId: number, onStatusUpdate?: () => void): 
   }
 
   return {
-    play,
-    stop: () => callAsPromise(releasePlayer),
+    playLoop,
+    stopLoop: () => callAsPromise(releasePlayer),
     isPlaying: () => player?.playing ?? false,
   };
 }

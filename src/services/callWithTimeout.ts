@@ -1,6 +1,6 @@
-/** Resolves to `fallback` when `call` throws, rejects or is still pending after `timeoutMs`. */
+/** Resolves to `fallback` when `operation` throws, rejects or is still pending after `timeoutMs`. */
 export async function callWithTimeout<Value>(
-  call: () => Promise<Value>,
+  operation: () => Promise<Value>,
   timeoutMs: number,
   fallback: Value,
 ): Promise<Value> {
@@ -9,7 +9,7 @@ export async function callWithTimeout<Value>(
     timer = setTimeout(() => resolve(fallback), timeoutMs);
   });
   try {
-    return await Promise.race([call(), timeout]);
+    return await Promise.race([operation(), timeout]);
   } catch {
     return fallback;
   } finally {

@@ -78,8 +78,8 @@ export interface BackgroundService {
    * Keeps JavaScript running while the app is not visible. Idempotent: each call restarts whichever
    * mechanism has stopped. `onTick` is called on native events, as a backup for setInterval.
    */
-  start: (onTick: () => void) => Promise<void>;
-  stop: () => Promise<void>;
+  startKeepAlive: (onTick: () => void) => Promise<void>;
+  stopKeepAlive: () => Promise<void>;
 }
 
 export interface LifecycleService {

@@ -140,7 +140,7 @@ test('a stopped background service restarts on the next tick', async () => {
 
 test('events of the background service drive the ramp when timers do not run', async () => {
   const { services, getPhone } = await launchNight('65@0');
-  const start = jest.spyOn(services.background, 'start');
+  const start = jest.spyOn(services.background, 'startKeepAlive');
   await advanceSeconds(1);
   const [onBackgroundTick] = start.mock.lastCall;
   jest.setSystemTime(Date.now() + 59_000);

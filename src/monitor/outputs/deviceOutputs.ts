@@ -61,7 +61,8 @@ export function createDeviceOutputs(
   // These two outlive the process. A background launch that cannot read the stored night must not
   // cancel them, so only invalidateOnForeground resets them.
   const backgroundService = createSyncedOutput<boolean>(
-    (isActive) => (isActive ? background.start(onBackgroundTick) : background.stop()),
+    (isActive) =>
+      isActive ? background.startKeepAlive(onBackgroundTick) : background.stopKeepAlive(),
     false,
   );
   const watchdog = createSyncedOutput<number | null>(
