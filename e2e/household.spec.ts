@@ -17,7 +17,7 @@ const test = previewTest.extend<{ postgresBackendUrl: string; secondPhone: Previ
     await provide(backend.url);
     await context.close();
     await backend.close();
-    await database.drop();
+    await database.dropDatabase();
   },
   secondPhone: async ({ browser, addresses, postgresBackendUrl }, provide) => {
     const context = await browser.newContext();

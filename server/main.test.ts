@@ -10,7 +10,7 @@ beforeAll(async () => {
   database = await createTestDatabase();
 });
 afterEach(() => child.kill('SIGKILL'));
-afterAll(() => database?.drop());
+afterAll(() => database?.dropDatabase());
 
 function spawnServer(databaseUrl) {
   child = spawn(process.execPath, ['--import', 'tsx', 'main.ts'], {

@@ -48,7 +48,7 @@ test('startDevBackend stores data in the database at databaseUrl', async () => {
     expect(await database.runSql('SELECT code FROM households')).toEqual([{ code }]);
   } finally {
     await backend.close();
-    await database.drop();
+    await database.dropDatabase();
   }
 });
 

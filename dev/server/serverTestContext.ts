@@ -60,7 +60,7 @@ export function setUpPostgres(): () => { database: TestDatabase; repository: Rep
   });
   afterAll(async () => {
     await closePool?.();
-    await testDatabase?.drop();
+    await testDatabase?.dropDatabase();
   });
 
   return () => {

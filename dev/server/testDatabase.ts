@@ -13,7 +13,7 @@ export interface TestDatabase {
   /** Terminates every connection to this database and refuses new ones. */
   startOutage(): Promise<void>;
   endOutage(): Promise<void>;
-  drop(): Promise<void>;
+  dropDatabase(): Promise<void>;
 }
 
 async function runSql(databaseUrl: string, sql: string): Promise<QueryResultRow[]> {
@@ -64,7 +64,7 @@ export async function createTestDatabase(
     async endOutage() {
       await runSql(adminUrl, `ALTER DATABASE ${name} ALLOW_CONNECTIONS true`);
     },
-    async drop() {
+    async dropDatabase() {
       // DROP DATABASE WITH (FORCE) fails for a non-superuser while autovacuum is connected.
       await startOutage();
       await runSql(adminUrl, `DROP DATABASE ${name}`);
