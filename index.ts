@@ -23,10 +23,7 @@ const runtime = createRuntime({
   household: backendUrl ? createHouseholdClient(backendUrl) : null,
 });
 
-defineBackgroundTask(async () => {
-  await runtime.loaded;
-  await runtime.monitor.runBackgroundCycle();
-}, deviceServices.lifecycle);
+defineBackgroundTask(runtime.runBackgroundCycle, deviceServices.lifecycle);
 
 function App(): ReactElement {
   // In an effect, because after a background launch the splash screen appears later than `loaded`.

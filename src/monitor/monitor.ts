@@ -46,6 +46,8 @@ export interface Monitor {
   refreshReadings: () => Promise<void>;
   /** Starts the monitor, polls once, evaluates and notifies. Call after loadStores. */
   runBackgroundCycle: () => Promise<void>;
+  /** Notifies of whatever rings, audibly unless the app has been running for a whole cycle. */
+  notifyBeforeSuspension: () => Promise<void>;
 }
 
 export function createMonitor({ services, stores, onTick }: MonitorDependencies): Monitor {
@@ -64,7 +66,7 @@ export function createMonitor({ services, stores, onTick }: MonitorDependencies)
   });
   let status: 'created' | 'running' | 'stopped' = 'created';
   const earlySnoozeReasons: AlertReason[] = [];
-  // Subscribes before startTicking(), because a tap on the Snooze action can be what launched the app.
+  // Subscribes before startTicking, because the Snooze action can be what launched the app.
   const subscriptions: Unsubscribe[] = [];
   runGuarded(() =>
     subscriptions.push(services.notifications.subscribeToSnooze(handleSnoozeAction)),
@@ -185,14 +187,18 @@ export function createMonitor({ services, stores, onTick }: MonitorDependencies)
     subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
   }
 
+  function notifyBeforeSuspension(): Promise<void> {
+    // An app that runs only for one cycle is suspended again before the ramp reaches its sound.
+    runGuarded(() => updateOutputs(!loop.isRunningContinuously()));
+    return outputs.waitForNotification();
+  }
+
   async function runBackgroundCycle(): Promise<void> {
     startTicking();
     handleTick();
     if (getState().mode === 'off') return;
     if (getState().mode === 'monitoring') await loop.joinPoll();
-    // An app that runs only for this cycle is suspended again before the ramp reaches its sound.
-    runGuarded(() => updateOutputs(!loop.isRunningContinuously()));
-    await Promise.all([outputs.waitForNotification(), loop.saveState()]);
+    await Promise.all([notifyBeforeSuspension(), loop.saveState()]);
   }
 
   return {
@@ -208,5 +214,6 @@ export function createMonitor({ services, stores, onTick }: MonitorDependencies)
     playTestSound: testSound.playSound,
     refreshReadings: loop.joinPoll,
     runBackgroundCycle,
+    notifyBeforeSuspension,
   };
 }

@@ -14,6 +14,8 @@ export interface Runtime {
   loaded: Promise<void>;
   /** Calls `listener` on each tick of the monitor, about once a second. */
   subscribeToTick: (listener: () => void) => Unsubscribe;
+  /** The work of the system's background task, after which the app may be suspended. */
+  runBackgroundCycle: () => Promise<void>;
   stopRuntime: () => void;
 }
 
@@ -34,6 +36,14 @@ export function createRuntime(services: Services): Runtime {
     householdSync.startSync();
   });
 
+  async function runBackgroundCycle(): Promise<void> {
+    await loaded;
+    await monitor.runBackgroundCycle();
+    // The cycle can make an escalation due, and the inbox can hold a push that must ring.
+    await householdSync.completeDueTasks();
+    await monitor.notifyBeforeSuspension();
+  }
+
   return {
     services,
     stores,
@@ -44,6 +54,7 @@ export function createRuntime(services: Services): Runtime {
       tickListeners.add(listener);
       return () => void tickListeners.delete(listener);
     },
+    runBackgroundCycle,
     stopRuntime: () => {
       monitor.stopTicking();
       householdSync.stopSync();

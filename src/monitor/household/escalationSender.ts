@@ -2,11 +2,11 @@ import type { EscalationStatus } from '../../domain/household/membership';
 import { SECOND_MS } from '../../domain/time/durations';
 import type { HouseholdSession } from './householdSession';
 import type { SyncContext } from './syncContext';
-import { createSyncTask } from './syncTask';
+import { createSyncTask, type SyncTask } from './syncTask';
 
 const RETRY_INTERVAL_MS = 15 * SECOND_MS;
 
-interface EscalationSender {
+interface EscalationSender extends Pick<SyncTask, 'waitForRun'> {
   /** Sends a new escalation at once, and repeats one that has not reached another phone. */
   sendEscalationIfDue: () => void;
 }
@@ -43,5 +43,5 @@ export function createEscalationSender(
     }
   }
 
-  return { sendEscalationIfDue };
+  return { sendEscalationIfDue, waitForRun: task.waitForRun };
 }

@@ -5,7 +5,7 @@ import { createDeviceIdLoader } from './deviceId';
 import type { SyncContext } from './syncContext';
 
 /** Longer than the client's own deadline, because it also covers the secure storage read. */
-const REQUEST_TIMEOUT_MS = 12 * SECOND_MS;
+export const REQUEST_TIMEOUT_MS = 12 * SECOND_MS;
 
 const UNAVAILABLE: HouseholdResult<never> = { ok: false, failure: 'unavailable' };
 const NOT_MEMBER: HouseholdResult<never> = { ok: false, failure: 'notMember' };

@@ -1,6 +1,7 @@
+import { callWithTimeout } from '../../services/callWithTimeout';
 import type { Unsubscribe } from '../../services/deviceServices';
 import { createEscalationSender } from './escalationSender';
-import { createHouseholdSession } from './householdSession';
+import { createHouseholdSession, REQUEST_TIMEOUT_MS } from './householdSession';
 import { createInboxReader } from './inboxReader';
 import { createMemberRefresher } from './memberRefresher';
 import { createMembershipActions, type MembershipActions } from './membershipActions';
@@ -13,6 +14,8 @@ export interface HouseholdSync extends MembershipActions {
   stopSync: () => void;
   /** Starts each request that is due, and returns without waiting for any. */
   runDueTasks: () => void;
+  /** Starts each request that is due, and waits for at most REQUEST_TIMEOUT_MS. Never rejects. */
+  completeDueTasks: () => Promise<void>;
   /** Never rejects. A failure sets `connection` to `offline` and keeps the last-known list. */
   refreshMembers: () => Promise<void>;
   /** Stops the incoming alert at once, without waiting for storage or the backend. */
@@ -54,6 +57,13 @@ export function createHouseholdSync(context: SyncContext): HouseholdSync {
     inboxReader.requestRunIfDue();
   }
 
+  async function completeDueTasks(): Promise<void> {
+    runDueTasks();
+    const tasks = [escalationSender, reporter, memberRefresher, inboxReader];
+    const runs = Promise.all(tasks.map((task) => task.waitForRun()));
+    await callWithTimeout(() => runs, REQUEST_TIMEOUT_MS, []);
+  }
+
   function stopSync(): void {
     subscriptions.forEach((unsubscribe) => unsubscribe());
     subscriptions = [];
@@ -81,6 +91,7 @@ export function createHouseholdSync(context: SyncContext): HouseholdSync {
     startSync,
     stopSync,
     runDueTasks,
+    completeDueTasks,
     refreshMembers: memberRefresher.requestRun,
     acknowledgeIncomingAlert,
   };

@@ -5,6 +5,8 @@ export interface SyncTask {
   requestRun: () => Promise<void>;
   /** Runs when `intervalMs` has passed since the last run was requested. */
   requestRunIfDue: () => void;
+  /** Resolves when the latest requested run has ended. */
+  waitForRun: () => Promise<void>;
 }
 
 /** Serializes `executeTask`, so that an older request never completes after a newer one. */
@@ -36,5 +38,5 @@ export function createSyncTask(
     if (Math.abs(clock.getTime() - lastRequestedAt) >= intervalMs) void requestRun();
   }
 
-  return { requestRun, requestRunIfDue };
+  return { requestRun, requestRunIfDue, waitForRun: () => lastRun };
 }
