@@ -43,7 +43,7 @@ describeEachRepository((createTestServer) => {
 
     await runCleanupAfter(ageMs);
 
-    expect((await device.join(code)).statusCode).toBe(expectedStatusCode);
+    expect((await device.joinHousehold(code)).statusCode).toBe(expectedStatusCode);
   });
 
   test('keeps a household that has members', async () => {
@@ -59,7 +59,7 @@ describeEachRepository((createTestServer) => {
     [15 * MINUTE_MS, 0],
   ])('stores, %i ms after sending, %i pushes', async (ageMs, expectedPushCount) => {
     const { id, first, second } = await createTestHousehold(server);
-    await first.escalate(id);
+    await first.sendEscalation(id);
 
     await runCleanupAfter(ageMs);
 
@@ -72,7 +72,7 @@ describeEachRepository((createTestServer) => {
   ])('stores, %i ms after an escalation, the status %s', async (ageMs, expectedStatus) => {
     const { id, first } = await createTestHousehold(server);
     const key = { householdId: id, escalationId: randomUUID() };
-    await first.escalate(id, key.escalationId);
+    await first.sendEscalation(id, key.escalationId);
 
     await runCleanupAfter(ageMs);
 

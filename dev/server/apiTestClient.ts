@@ -7,12 +7,12 @@ type Response = Promise<LightMyRequestResponse>;
 
 interface TestDevice {
   id: string;
-  request(method: InjectOptions['method'], url: string, options?: InjectOptions): Response;
+  sendRequest(method: InjectOptions['method'], url: string, options?: InjectOptions): Response;
   createHousehold(): Promise<Household>;
-  join(code: string, device?: Partial<JoinRequest['device']>): Response;
-  report(fields?: object): Response;
-  leave(): Response;
-  escalate(householdId: string, escalationId?: string): Response;
+  joinHousehold(code: string, device?: Partial<JoinRequest['device']>): Response;
+  reportState(fields?: object): Response;
+  leaveHousehold(): Response;
+  sendEscalation(householdId: string, escalationId?: string): Response;
   listMembers(householdId: string): Promise<Member[]>;
   listPushes(): Promise<Push[]>;
 }
@@ -20,7 +20,7 @@ interface TestDevice {
 /** A device with a new id, whose requests are injected into `server`. */
 export function createTestDevice(server: FastifyInstance): TestDevice {
   const id = randomUUID();
-  const request: TestDevice['request'] = (method, url, options = {}) =>
+  const sendRequest: TestDevice['sendRequest'] = (method, url, options = {}) =>
     server.inject({
       ...options,
       method,
@@ -30,22 +30,22 @@ export function createTestDevice(server: FastifyInstance): TestDevice {
 
   return {
     id,
-    request,
-    createHousehold: async () => (await request('POST', '/households')).json(),
-    join: (code, device) =>
-      request('POST', '/households/join', {
+    sendRequest,
+    createHousehold: async () => (await sendRequest('POST', '/households')).json(),
+    joinHousehold: (code, device) =>
+      sendRequest('POST', '/households/join', {
         body: { code, device: { label: 'Phone', battery: 0.8, charging: true, ...device } },
       }),
-    report: (fields) =>
-      request('PUT', `/devices/${id}`, {
+    reportState: (fields) =>
+      sendRequest('PUT', `/devices/${id}`, {
         body: { battery: 0.5, charging: false, lastSeen: '2020-01-01T00:00:00Z', ...fields },
       }),
-    leave: () => request('DELETE', `/devices/${id}`),
-    escalate: (householdId, escalationId = randomUUID()) =>
-      request('POST', `/households/${householdId}/escalate`, { body: { escalationId } }),
+    leaveHousehold: () => sendRequest('DELETE', `/devices/${id}`),
+    sendEscalation: (householdId, escalationId = randomUUID()) =>
+      sendRequest('POST', `/households/${householdId}/escalate`, { body: { escalationId } }),
     listMembers: async (householdId) =>
-      (await request('GET', `/households/${householdId}/devices`)).json(),
-    listPushes: async () => (await request('GET', `/devices/${id}/pushes`)).json(),
+      (await sendRequest('GET', `/households/${householdId}/devices`)).json(),
+    listPushes: async () => (await sendRequest('GET', `/devices/${id}/pushes`)).json(),
   };
 }
 
@@ -56,8 +56,8 @@ export async function createTestHousehold(
   const first = createTestDevice(server);
   const second = createTestDevice(server);
   const household = await first.createHousehold();
-  await first.join(household.code, { label: 'First' });
-  await second.join(household.code, { label: 'Second' });
+  await first.joinHousehold(household.code, { label: 'First' });
+  await second.joinHousehold(household.code, { label: 'Second' });
   return { ...household, first, second };
 }
 

@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { createServer, type ServerOptions } from '../../server/createServer';
 import { applyMigrations } from '../../server/postgres/applyMigrations';
-import { openDatabase } from '../../server/postgres/database';
+import { type Database, openDatabase } from '../../server/postgres/database';
 import { createPostgresRepository } from '../../server/postgres/postgresRepository';
 import { createInboxPushSenderFactory } from '../../server/push/inboxPushSender';
 import type { PushSender } from '../../server/push/pushSender';
@@ -47,25 +47,24 @@ export function setUpServers(getRepository: () => Repository): CreateTestServer 
 
 /** Registers Jest hooks that create a migrated database for the enclosing suite and drop it. */
 export function setUpPostgres(): () => { database: TestDatabase; repository: Repository } {
-  let context: { database: TestDatabase; repository: Repository } | undefined;
-  let closePool: (() => Promise<void>) | undefined;
-  let testDatabase: TestDatabase | undefined;
+  let database: TestDatabase | undefined;
+  let pool: Database | undefined;
 
   beforeAll(async () => {
-    testDatabase = await createTestDatabase();
-    await applyMigrations(testDatabase.url);
-    const database = openDatabase(testDatabase.url);
-    closePool = database.close;
-    context = { database: testDatabase, repository: createPostgresRepository(database) };
+    database = await createTestDatabase();
+    await applyMigrations(database.url);
+    pool = openDatabase(database.url);
   });
   afterAll(async () => {
-    await closePool?.();
-    await testDatabase?.dropDatabase();
+    await pool?.close();
+    await database?.dropDatabase();
   });
 
   return () => {
-    if (!context) throw new Error('The test database was not created; see the preceding error');
-    return context;
+    if (!database || !pool) {
+      throw new Error('The test database was not created; see the preceding error');
+    }
+    return { database, repository: createPostgresRepository(pool) };
   };
 }
 

@@ -12,7 +12,7 @@ describeEachRepository((createTestServer) => {
   afterEach(() => jest.restoreAllMocks());
 
   test('logs the route pattern of a request', async () => {
-    await first.report();
+    await first.reportState();
 
     expect(JSON.parse(logLines.at(-1))).toMatchObject({
       method: 'PUT',
@@ -23,36 +23,52 @@ describeEachRepository((createTestServer) => {
 
   test('logs no id, code or label on any route', async () => {
     const [{ memberId }] = await first.listMembers(id);
-    await first.escalate(id);
+    await first.sendEscalation(id);
     const [push] = await second.listPushes();
-    await second.request('DELETE', `/devices/${second.id}/pushes/${push.id}`);
-    await second.report({ label: 'Second' });
-    await second.request('DELETE', `/households/${id}/members/${memberId}`);
-    await second.leave();
+    await second.sendRequest('DELETE', `/devices/${second.id}/pushes/${push.id}`);
+    await second.reportState({ label: 'Second' });
+    await second.sendRequest('DELETE', `/households/${id}/members/${memberId}`);
+    await second.leaveHousehold();
 
     expect(logLines).toHaveLength(10);
     expect(logLines.join('')).not.toMatch(privateValuePattern);
   });
 
   test.each([
-    ['an unknown route', '404 routeNotFound', () => first.request('GET', `/phones/${first.id}`)],
-    ['an unknown method', '404 routeNotFound', () => first.request('POST', `/devices/${first.id}`)],
+    [
+      'an unknown route',
+      '404 routeNotFound',
+      () => first.sendRequest('GET', `/phones/${first.id}`),
+    ],
+    [
+      'an unknown method',
+      '404 routeNotFound',
+      () => first.sendRequest('POST', `/devices/${first.id}`),
+    ],
     [
       'a malformed URL',
       '400 invalidRequest',
-      () => first.request('PUT', `/devices/${first.id}%zz`),
+      () => first.sendRequest('PUT', `/devices/${first.id}%zz`),
     ],
     [
       'an oversized parameter',
       '400 invalidRequest',
-      () => first.request('PUT', `/devices/${first.id.repeat(4)}`),
+      () => first.sendRequest('PUT', `/devices/${first.id.repeat(4)}`),
     ],
-    ['another device', '403 deviceMismatch', () => first.request('PUT', `/devices/${second.id}`)],
-    ['an invalid field', '400 invalidRequest', () => first.report({ monitoringState: first.id })],
+    [
+      'another device',
+      '403 deviceMismatch',
+      () => first.sendRequest('PUT', `/devices/${second.id}`),
+    ],
+    [
+      'an invalid field',
+      '400 invalidRequest',
+      () => first.reportState({ monitoringState: first.id }),
+    ],
     [
       'malformed JSON',
       '400 invalidRequest',
-      () => first.request('POST', '/households/join', { body: `{"code":${code}` }),
+      () => first.sendRequest('POST', '/households/join', { body: `{"code":${code}` }),
     ],
     [
       'an exception that quotes private values',
@@ -60,7 +76,7 @@ describeEachRepository((createTestServer) => {
       () => {
         const error = Object.assign(new Error(`Key\n${first.id}`), { detail: `${code} Second` });
         jest.spyOn(repository, 'updateMember').mockRejectedValue(error);
-        return first.report();
+        return first.reportState();
       },
     ],
   ])('answers %s with %s and no private value', async (_case, expectedFailure, sendRequest) => {
@@ -74,7 +90,7 @@ describeEachRepository((createTestServer) => {
     const error = Object.assign(new TypeError('private'), { code: '23505' });
     jest.spyOn(repository, 'updateMember').mockRejectedValue(error);
 
-    await first.report();
+    await first.reportState();
 
     expect(JSON.parse(logLines.at(-2)).err).toMatchObject({
       type: 'TypeError',

@@ -33,7 +33,7 @@ describeEachRepository((createTestServer) => {
     test.each([UUID, `Basic ${UUID}`, 'Bearer', 'Bearer phone', `Bearer ${UUID} ${UUID}`])(
       'is malformed as %j',
       async (authorization) => {
-        const response = await device.request('POST', '/households', {
+        const response = await device.sendRequest('POST', '/households', {
           headers: { authorization },
         });
 
@@ -44,7 +44,7 @@ describeEachRepository((createTestServer) => {
     test('is case-insensitive', async () => {
       const { first } = await createTestHousehold(server);
 
-      const response = await first.request('GET', `/devices/${first.id.toUpperCase()}/pushes`, {
+      const response = await first.sendRequest('GET', `/devices/${first.id.toUpperCase()}/pushes`, {
         headers: { authorization: `bearer ${first.id.toUpperCase()}` },
       });
 
@@ -58,7 +58,7 @@ describeEachRepository((createTestServer) => {
       async (contentType) => {
         const headers = { 'content-type': contentType };
 
-        expect((await device.request('POST', '/households', { headers })).statusCode).toBe(201);
+        expect((await device.sendRequest('POST', '/households', { headers })).statusCode).toBe(201);
       },
     );
 
@@ -67,14 +67,14 @@ describeEachRepository((createTestServer) => {
       async (body) => {
         const options = { body, headers: JSON_HEADERS };
 
-        const response = await device.request('POST', '/households/join', options);
+        const response = await device.sendRequest('POST', '/households/join', options);
 
         expect(formatFailure(response)).toBe('400 invalidRequest');
       },
     );
 
     test('names the invalid field in the error message', async () => {
-      const response = await device.join('K7MQ2X', { label: 'a'.repeat(41) });
+      const response = await device.joinHousehold('K7MQ2X', { label: 'a'.repeat(41) });
 
       expect(response.json().message).toBe('body/device/label: Use 40 characters or fewer.');
     });
@@ -85,7 +85,7 @@ describeEachRepository((createTestServer) => {
     ])('of %i bytes returns %i', async (byteCount, expectedStatusCode) => {
       const options = { body: '{}'.padEnd(byteCount), headers: JSON_HEADERS };
 
-      const response = await device.request('POST', '/households', options);
+      const response = await device.sendRequest('POST', '/households', options);
 
       expect(response.statusCode).toBe(expectedStatusCode);
     });
@@ -100,7 +100,7 @@ describeEachRepository((createTestServer) => {
     async function sendRequests(requestCount, url, options) {
       const responses = [];
       for (let index = 0; index < requestCount; index += 1) {
-        responses.push(await createTestDevice(server).request('POST', url, options));
+        responses.push(await createTestDevice(server).sendRequest('POST', url, options));
       }
       return responses;
     }
@@ -122,13 +122,15 @@ describeEachRepository((createTestServer) => {
     test('counts creations and joins separately', async () => {
       const responses = await sendRequests(10, '/households');
 
-      expect((await device.join(responses[0].json().code)).statusCode).toBe(200);
+      expect((await device.joinHousehold(responses[0].json().code)).statusCode).toBe(200);
     });
 
     test('does not limit escalations', async () => {
       const { id, first } = await createTestHousehold(server);
 
-      const responses = await Promise.all(Array.from({ length: 11 }, () => first.escalate(id)));
+      const responses = await Promise.all(
+        Array.from({ length: 11 }, () => first.sendEscalation(id)),
+      );
 
       expect(responses.map(({ statusCode }) => statusCode)).toEqual(Array(11).fill(200));
     });

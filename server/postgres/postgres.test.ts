@@ -32,9 +32,9 @@ describe('when the database drops its connections', () => {
 
   test.each([
     ['a health check', () => server.inject('/health')],
-    ['a report', () => first.report()],
-    ['a join', () => first.join('K7MQ2X')],
-    ['an escalation', () => first.escalate(id)],
+    ['a report', () => first.reportState()],
+    ['a join', () => first.joinHousehold('K7MQ2X')],
+    ['an escalation', () => first.sendEscalation(id)],
   ])('answers %s with 503', async (_case, sendRequest) => {
     await database.startOutage();
 
@@ -42,9 +42,9 @@ describe('when the database drops its connections', () => {
   });
 
   test('recovers with the members and pushes intact', async () => {
-    await first.escalate(id);
+    await first.sendEscalation(id);
     await database.startOutage();
-    await first.leave();
+    await first.leaveHousehold();
 
     await database.endOutage();
 
@@ -75,12 +75,15 @@ describe('when a transaction blocks after its first write', () => {
   }
 
   test('answers 503 and rolls back on the statement timeout', async () => {
-    expect(formatFailure(await first.join(target.code))).toBe('503 unavailable');
+    expect(formatFailure(await first.joinHousehold(target.code))).toBe('503 unavailable');
     expect(await first.listMembers(id)).toHaveLength(2);
   });
 
   test('answers 503 and rolls back when the connection is terminated', async () => {
-    const [response] = await Promise.all([first.join(target.code), terminateBlockedConnection()]);
+    const [response] = await Promise.all([
+      first.joinHousehold(target.code),
+      terminateBlockedConnection(),
+    ]);
 
     expect(formatFailure(response)).toBe('503 unavailable');
     expect(await first.listMembers(id)).toHaveLength(2);

@@ -4,18 +4,21 @@ import { createEscalator } from './escalator';
 
 const KEY = { householdId: 'household', escalationId: 'escalation' };
 
-let pushSender, repository, escalate;
+let pushSender, repository, sendEscalation;
 beforeEach(() => {
   jest.useFakeTimers({ now: 0 });
   pushSender = new FakePushSender();
   repository = createInMemoryRepository();
   const dependencies = { repository, getPushSender: () => pushSender, clock: Date };
-  escalate = createEscalator(dependencies, { warn: jest.fn() });
+  sendEscalation = createEscalator(dependencies, { warn: jest.fn() });
 });
 afterEach(() => jest.useRealTimers());
 
 async function runEscalation() {
-  const result = escalate(KEY, ['target']).then((status) => ({ status, elapsedMs: Date.now() }));
+  const result = sendEscalation(KEY, ['target']).then((status) => ({
+    status,
+    elapsedMs: Date.now(),
+  }));
   await jest.runAllTimersAsync();
   return result;
 }
@@ -55,7 +58,7 @@ test('returns sent when the push succeeds and the save fails', async () => {
 
 test('runs again after the status lookup rejected', async () => {
   jest.spyOn(repository, 'getEscalationStatus').mockRejectedValueOnce(new Error('connection lost'));
-  await expect(escalate(KEY, ['target'])).rejects.toThrow('connection lost');
+  await expect(sendEscalation(KEY, ['target'])).rejects.toThrow('connection lost');
 
   expect((await runEscalation()).status).toBe('sent');
 });

@@ -7,7 +7,7 @@ import { describeEachRepository } from '../../dev/server/serverTestContext';
 
 async function addMembers(server, code, memberCount) {
   return Promise.all(
-    Array.from({ length: memberCount }, () => createTestDevice(server).join(code)),
+    Array.from({ length: memberCount }, () => createTestDevice(server).joinHousehold(code)),
   );
 }
 
@@ -21,7 +21,7 @@ describeEachRepository((createTestServer) => {
 
   describe('POST /households', () => {
     test('returns 201 with an id and a code without 0, O, 1 or I', async () => {
-      const response = await createTestDevice(server).request('POST', '/households');
+      const response = await createTestDevice(server).sendRequest('POST', '/households');
 
       expect(response.statusCode).toBe(201);
       expect(response.json()).toEqual({
@@ -42,7 +42,7 @@ describeEachRepository((createTestServer) => {
 
       const household = await device.createHousehold();
 
-      expect((await device.join(household.code)).json().id).toBe(household.id);
+      expect((await device.joinHousehold(household.code)).json().id).toBe(household.id);
     });
   });
 
@@ -51,21 +51,23 @@ describeEachRepository((createTestServer) => {
       const { id, code } = await createTestHousehold(server);
       const typedCode = ` ${code.slice(0, 3)} - ${code.slice(3)} `.toLowerCase();
 
-      const response = await createTestDevice(server).join(typedCode);
+      const response = await createTestDevice(server).joinHousehold(typedCode);
 
       expect([response.statusCode, response.json()]).toEqual([200, { id, code }]);
     });
 
     test('returns 404 for an unknown code', async () => {
-      expect(formatFailure(await createTestDevice(server).join('O0I1O0'))).toBe('404 codeNotFound');
+      expect(formatFailure(await createTestDevice(server).joinHousehold('O0I1O0'))).toBe(
+        '404 codeNotFound',
+      );
     });
 
     test('keeps the membership and monitoring state on a repeated join', async () => {
       const { id, code, first } = await createTestHousehold(server);
-      await first.report({ monitoringState: 'monitoring' });
+      await first.reportState({ monitoringState: 'monitoring' });
       const [{ memberId }] = await first.listMembers(id);
 
-      await first.join(code, { label: 'Renamed' });
+      await first.joinHousehold(code, { label: 'Renamed' });
 
       expect(await first.listMembers(id)).toMatchObject([
         { memberId, label: 'Renamed', monitoringState: 'monitoring' },
@@ -78,7 +80,7 @@ describeEachRepository((createTestServer) => {
       async (label) => {
         const { id, code, first } = await createTestHousehold(server);
 
-        await first.join(code, { label });
+        await first.joinHousehold(code, { label });
 
         expect((await first.listMembers(id))[0].label).toBe(label);
       },
@@ -89,7 +91,7 @@ describeEachRepository((createTestServer) => {
       async (device) => {
         const { code, first } = await createTestHousehold(server);
 
-        expect(formatFailure(await first.join(code, device))).toBe('400 invalidRequest');
+        expect(formatFailure(await first.joinHousehold(code, device))).toBe('400 invalidRequest');
       },
     );
   });
@@ -99,14 +101,16 @@ describeEachRepository((createTestServer) => {
       const { code } = await createTestHousehold(server);
       await addMembers(server, code, 8);
 
-      expect(formatFailure(await createTestDevice(server).join(code))).toBe('409 householdFull');
+      expect(formatFailure(await createTestDevice(server).joinHousehold(code))).toBe(
+        '409 householdFull',
+      );
     });
 
     test('accepts a repeated join in a full household', async () => {
       const { code, first } = await createTestHousehold(server);
       await addMembers(server, code, 8);
 
-      expect((await first.join(code)).statusCode).toBe(200);
+      expect((await first.joinHousehold(code)).statusCode).toBe(200);
     });
 
     test('admits exactly 8 of 20 concurrent joins to a household of 2', async () => {
@@ -128,38 +132,43 @@ describeEachRepository((createTestServer) => {
     });
 
     test('moves the device', async () => {
-      await source.first.join(target.code);
+      await source.first.joinHousehold(target.code);
 
       expect(await source.second.listMembers(source.id)).toHaveLength(1);
       expect(await source.first.listMembers(target.id)).toHaveLength(3);
     });
 
     test('discards the pushes of the previous household', async () => {
-      await source.second.escalate(source.id);
+      await source.second.sendEscalation(source.id);
 
-      await source.first.join(target.code);
+      await source.first.joinHousehold(target.code);
 
       expect(await source.first.listPushes()).toEqual([]);
     });
 
     test('deletes the previous household when it becomes empty', async () => {
-      await source.second.leave();
+      await source.second.leaveHousehold();
 
-      await source.first.join(target.code);
+      await source.first.joinHousehold(target.code);
 
-      expect(formatFailure(await source.second.join(source.code))).toBe('404 codeNotFound');
+      expect(formatFailure(await source.second.joinHousehold(source.code))).toBe(
+        '404 codeNotFound',
+      );
     });
 
     test('keeps the membership when the second household is full', async () => {
       await addMembers(server, target.code, 8);
 
-      await source.first.join(target.code);
+      await source.first.joinHousehold(target.code);
 
       expect(await source.first.listMembers(source.id)).toHaveLength(2);
     });
 
     test('lets two devices swap households concurrently', async () => {
-      await Promise.all([source.first.join(target.code), target.first.join(source.code)]);
+      await Promise.all([
+        source.first.joinHousehold(target.code),
+        target.first.joinHousehold(source.code),
+      ]);
 
       expect(await source.first.listMembers(target.id)).toHaveLength(2);
       expect(await target.first.listMembers(source.id)).toHaveLength(2);
@@ -168,7 +177,7 @@ describeEachRepository((createTestServer) => {
     test('leaves one membership after concurrent joins by one device', async () => {
       const device = createTestDevice(server);
 
-      await Promise.all([device.join(source.code), device.join(target.code)]);
+      await Promise.all([device.joinHousehold(source.code), device.joinHousehold(target.code)]);
 
       const sourceMembers = await source.first.listMembers(source.id);
       const targetMembers = await target.first.listMembers(target.id);

@@ -19,7 +19,7 @@ describeEachRepository((createTestServer) => {
     });
 
     test('delivers a push to the other member', async () => {
-      const response = await first.escalate(id);
+      const response = await first.sendEscalation(id);
 
       expect([response.statusCode, response.json()]).toEqual([200, { status: 'sent' }]);
       expect(await second.listPushes()).toEqual([
@@ -33,29 +33,29 @@ describeEachRepository((createTestServer) => {
     });
 
     test('delivers no push to the caller', async () => {
-      await first.escalate(id);
+      await first.sendEscalation(id);
 
       expect(await first.listPushes()).toEqual([]);
     });
 
     test('returns noRecipients for the only member', async () => {
-      await second.leave();
+      await second.leaveHousehold();
 
-      expect((await first.escalate(id)).json()).toEqual({ status: 'noRecipients' });
+      expect((await first.sendEscalation(id)).json()).toEqual({ status: 'noRecipients' });
     });
 
     test('sends a repeated noRecipients escalation once a device has joined', async () => {
-      await second.leave();
-      await first.escalate(id, ESCALATION_ID);
-      await second.join(code);
+      await second.leaveHousehold();
+      await first.sendEscalation(id, ESCALATION_ID);
+      await second.joinHousehold(code);
 
-      expect((await first.escalate(id, ESCALATION_ID)).json()).toEqual({ status: 'sent' });
+      expect((await first.sendEscalation(id, ESCALATION_ID)).json()).toEqual({ status: 'sent' });
     });
 
     test('pushes nothing more for a repeated escalationId', async () => {
-      await first.escalate(id, ESCALATION_ID);
+      await first.sendEscalation(id, ESCALATION_ID);
 
-      const response = await first.escalate(id, ESCALATION_ID);
+      const response = await first.sendEscalation(id, ESCALATION_ID);
 
       expect(response.json()).toEqual({ status: 'sent' });
       expect(await second.listPushes()).toHaveLength(1);
@@ -63,7 +63,7 @@ describeEachRepository((createTestServer) => {
 
     test('pushes once for concurrent requests with one escalationId', async () => {
       const responses = await Promise.all(
-        Array.from({ length: 10 }, () => first.escalate(id, ESCALATION_ID)),
+        Array.from({ length: 10 }, () => first.sendEscalation(id, ESCALATION_ID)),
       );
 
       expect(responses.map((response) => response.json().status)).toEqual(Array(10).fill('sent'));
@@ -71,9 +71,9 @@ describeEachRepository((createTestServer) => {
     });
 
     test('lists the pushes of two escalations newest first', async () => {
-      await first.escalate(id);
+      await first.sendEscalation(id);
       advanceClock(60_000);
-      await first.escalate(id);
+      await first.sendEscalation(id);
 
       expect(await second.listPushes()).toMatchObject([
         { sentAt: '2026-03-01T22:01:00.000Z' },
@@ -85,7 +85,7 @@ describeEachRepository((createTestServer) => {
       [899_999, 1],
       [900_000, 0],
     ])('lists, %i ms after sending, %i pushes', async (ageMs, expectedPushCount) => {
-      await first.escalate(id);
+      await first.sendEscalation(id);
 
       advanceClock(ageMs);
 
@@ -94,11 +94,14 @@ describeEachRepository((createTestServer) => {
 
     test('removes an acknowledged push from that inbox only', async () => {
       const third = createTestDevice(server);
-      await third.join(code);
-      await first.escalate(id);
+      await third.joinHousehold(code);
+      await first.sendEscalation(id);
       const [push] = await second.listPushes();
 
-      const response = await second.request('DELETE', `/devices/${second.id}/pushes/${push.id}`);
+      const response = await second.sendRequest(
+        'DELETE',
+        `/devices/${second.id}/pushes/${push.id}`,
+      );
 
       expect(response.statusCode).toBe(204);
       expect(await second.listPushes()).toEqual([]);
@@ -106,15 +109,15 @@ describeEachRepository((createTestServer) => {
     });
 
     test('returns 404 for the inbox of a non-member', async () => {
-      await second.leave();
+      await second.leaveHousehold();
 
-      const response = await second.request('GET', `/devices/${second.id}/pushes`);
+      const response = await second.sendRequest('GET', `/devices/${second.id}/pushes`);
 
       expect(formatFailure(response)).toBe('404 notMember');
     });
 
     test('returns 400 when escalationId is not a UUID', async () => {
-      expect(formatFailure(await first.escalate(id, '42'))).toBe('400 invalidRequest');
+      expect(formatFailure(await first.sendEscalation(id, '42'))).toBe('400 invalidRequest');
     });
   });
 
@@ -133,17 +136,17 @@ describeEachRepository((createTestServer) => {
     afterEach(() => jest.restoreAllMocks());
 
     test('stores one push for the three attempts', async () => {
-      await first.escalate(id);
+      await first.sendEscalation(id);
 
       expect(await second.listPushes()).toHaveLength(1);
     });
 
     test('reuses the id of an acknowledged push when the escalation is repeated', async () => {
-      await first.escalate(id, ESCALATION_ID);
+      await first.sendEscalation(id, ESCALATION_ID);
       const [push] = await second.listPushes();
-      await second.request('DELETE', `/devices/${second.id}/pushes/${push.id}`);
+      await second.sendRequest('DELETE', `/devices/${second.id}/pushes/${push.id}`);
 
-      await first.escalate(id, ESCALATION_ID);
+      await first.sendEscalation(id, ESCALATION_ID);
 
       expect(await second.listPushes()).toEqual([push]);
     });
@@ -159,23 +162,23 @@ describeEachRepository((createTestServer) => {
     test('returns sent when the third attempt succeeds', async () => {
       pushSender.queueOutcomes('fail', 'fail');
 
-      expect((await first.escalate(id)).json()).toEqual({ status: 'sent' });
+      expect((await first.sendEscalation(id)).json()).toEqual({ status: 'sent' });
       expect(pushSender.sentMessages).toHaveLength(1);
     });
 
     test('returns failed after three failed attempts', async () => {
       pushSender.queueOutcomes('fail', 'fail', 'fail');
 
-      expect((await first.escalate(id)).json()).toEqual({ status: 'failed' });
+      expect((await first.sendEscalation(id)).json()).toEqual({ status: 'failed' });
       expect(pushSender.attemptCount).toBe(3);
     });
 
     test('sends exactly once when a failed escalationId is repeated twice', async () => {
       pushSender.queueOutcomes('fail', 'fail', 'fail');
-      await first.escalate(id, ESCALATION_ID);
+      await first.sendEscalation(id, ESCALATION_ID);
 
-      await first.escalate(id, ESCALATION_ID);
-      await first.escalate(id, ESCALATION_ID);
+      await first.sendEscalation(id, ESCALATION_ID);
+      await first.sendEscalation(id, ESCALATION_ID);
 
       expect(pushSender.sentMessages).toHaveLength(1);
     });

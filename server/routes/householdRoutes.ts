@@ -19,7 +19,7 @@ const householdParamsSchema = z.object({ householdId: z.string().toLowerCase() }
 export function addHouseholdRoutes(scope: FastifyInstance, dependencies: Dependencies): void {
   const { repository, clock } = dependencies;
   const routes = scope.withTypeProvider<ZodTypeProvider>();
-  const escalate = createEscalator(dependencies, scope.log);
+  const sendEscalation = createEscalator(dependencies, scope.log);
 
   routes.get(
     '/households/:householdId/devices',
@@ -64,7 +64,7 @@ export function addHouseholdRoutes(scope: FastifyInstance, dependencies: Depende
       const targets = members
         .filter((member) => member !== caller)
         .map((member) => member.pushTarget);
-      return { status: await escalate({ householdId, escalationId }, targets) };
+      return { status: await sendEscalation({ householdId, escalationId }, targets) };
     },
   );
 }

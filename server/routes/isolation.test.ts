@@ -12,13 +12,13 @@ describeEachRepository((createTestServer) => {
   });
 
   test('refuses to list the members of another household', async () => {
-    const response = await own.first.request('GET', `/households/${other.id}/devices`);
+    const response = await own.first.sendRequest('GET', `/households/${other.id}/devices`);
 
     expect(formatFailure(response)).toBe('404 notMember');
   });
 
   test('refuses to escalate for another household', async () => {
-    expect(formatFailure(await own.first.escalate(other.id))).toBe('404 notMember');
+    expect(formatFailure(await own.first.sendEscalation(other.id))).toBe('404 notMember');
     expect(await other.second.listPushes()).toEqual([]);
   });
 
@@ -26,7 +26,7 @@ describeEachRepository((createTestServer) => {
     const [{ memberId }] = await other.first.listMembers(other.id);
 
     const url = `/households/${other.id}/members/${memberId}`;
-    const response = await own.first.request('DELETE', url);
+    const response = await own.first.sendRequest('DELETE', url);
 
     expect(formatFailure(response)).toBe('404 notMember');
     expect(await other.first.listMembers(other.id)).toHaveLength(2);
@@ -35,7 +35,7 @@ describeEachRepository((createTestServer) => {
   test('does not remove a member of another household through the own household id', async () => {
     const [{ memberId }] = await other.first.listMembers(other.id);
 
-    await own.first.request('DELETE', `/households/${own.id}/members/${memberId}`);
+    await own.first.sendRequest('DELETE', `/households/${own.id}/members/${memberId}`);
 
     expect(await other.first.listMembers(other.id)).toHaveLength(2);
   });
@@ -46,16 +46,16 @@ describeEachRepository((createTestServer) => {
     ['GET', '/pushes'],
     ['DELETE', '/pushes/3f0c1d52-7b1e-4c55-9a52-0d6f4f1e8a10'],
   ])('returns 403 for %s /devices/:id%s with the id of another device', async (method, suffix) => {
-    const response = await own.first.request(method, `/devices/${other.first.id}${suffix}`);
+    const response = await own.first.sendRequest(method, `/devices/${other.first.id}${suffix}`);
 
     expect(formatFailure(response)).toBe('403 deviceMismatch');
   });
 
   test('does not acknowledge the push of another device', async () => {
-    await other.first.escalate(other.id);
+    await other.first.sendEscalation(other.id);
     const [push] = await other.second.listPushes();
 
-    await own.first.request('DELETE', `/devices/${own.first.id}/pushes/${push.id}`);
+    await own.first.sendRequest('DELETE', `/devices/${own.first.id}/pushes/${push.id}`);
 
     expect(await other.second.listPushes()).toHaveLength(1);
   });
@@ -63,7 +63,7 @@ describeEachRepository((createTestServer) => {
   test('does not accept a memberId as a credential', async () => {
     const [{ memberId }] = await own.first.listMembers(own.id);
 
-    const response = await own.first.request('GET', `/households/${own.id}/devices`, {
+    const response = await own.first.sendRequest('GET', `/households/${own.id}/devices`, {
       headers: { authorization: `Bearer ${memberId}` },
     });
 
@@ -72,9 +72,9 @@ describeEachRepository((createTestServer) => {
 
   test('sends an escalationId that another household has used', async () => {
     const escalationId = randomUUID();
-    await own.first.escalate(own.id, escalationId);
+    await own.first.sendEscalation(own.id, escalationId);
 
-    await other.first.escalate(other.id, escalationId);
+    await other.first.sendEscalation(other.id, escalationId);
 
     expect(await other.second.listPushes()).toHaveLength(1);
   });

@@ -51,7 +51,7 @@ describeEachRepository((createTestServer) => {
     test('stores the reported fields and returns 204', async () => {
       const fields = { battery: 0.07, charging: false, label: 'Dad', monitoringState: 'standby' };
 
-      const response = await first.report(fields);
+      const response = await first.reportState(fields);
 
       expect(response.statusCode).toBe(204);
       expect(await second.listMembers(id)).toMatchObject([fields, { label: 'Second' }]);
@@ -60,22 +60,22 @@ describeEachRepository((createTestServer) => {
     test('stores the server time instead of lastSeen', async () => {
       advanceClock(60_000);
 
-      await first.report({ lastSeen: '2099-01-01T00:00:00+13:00' });
+      await first.reportState({ lastSeen: '2099-01-01T00:00:00+13:00' });
 
       expect((await first.listMembers(id))[0].lastSeen).toBe('2026-03-01T22:01:00.000Z');
     });
 
     test('stores null for an unknown battery and charging state', async () => {
-      await first.report({ battery: null, charging: null });
+      await first.reportState({ battery: null, charging: null });
 
       expect((await first.listMembers(id))[0]).toMatchObject({ battery: null, charging: null });
     });
 
     test('keeps an omitted label and monitoringState', async () => {
       const fields = { label: 'Dad', monitoringState: 'monitoring' };
-      await first.report(fields);
+      await first.reportState(fields);
 
-      await first.report();
+      await first.reportState();
 
       expect((await first.listMembers(id))[0]).toMatchObject(fields);
     });
@@ -88,30 +88,30 @@ describeEachRepository((createTestServer) => {
       { label: '\u0000' },
       { monitoringState: 'asleep' },
     ])('returns 400 for %j', async (fields) => {
-      expect(formatFailure(await first.report(fields))).toBe('400 invalidRequest');
+      expect(formatFailure(await first.reportState(fields))).toBe('400 invalidRequest');
     });
 
     test('returns 404 for a non-member', async () => {
-      expect(formatFailure(await createTestDevice(server).report())).toBe('404 notMember');
+      expect(formatFailure(await createTestDevice(server).reportState())).toBe('404 notMember');
     });
   });
 
   describe('DELETE /devices/:id', () => {
     test('removes the caller and returns 204', async () => {
-      expect((await first.leave()).statusCode).toBe(204);
+      expect((await first.leaveHousehold()).statusCode).toBe(204);
       expect(await second.listMembers(id)).toMatchObject([{ label: 'Second' }]);
     });
 
     test('deletes the household when the last two members leave concurrently', async () => {
-      await Promise.all([first.leave(), second.leave()]);
+      await Promise.all([first.leaveHousehold(), second.leaveHousehold()]);
 
-      expect(formatFailure(await first.join(code))).toBe('404 codeNotFound');
+      expect(formatFailure(await first.joinHousehold(code))).toBe('404 codeNotFound');
     });
 
     test('returns 404 for a device that has already left', async () => {
-      await first.leave();
+      await first.leaveHousehold();
 
-      expect(formatFailure(await first.leave())).toBe('404 notMember');
+      expect(formatFailure(await first.leaveHousehold())).toBe('404 notMember');
     });
   });
 
@@ -122,18 +122,18 @@ describeEachRepository((createTestServer) => {
     });
 
     test('lets any member remove another', async () => {
-      expect((await second.request('DELETE', url)).statusCode).toBe(204);
-      expect(formatFailure(await first.report())).toBe('404 notMember');
+      expect((await second.sendRequest('DELETE', url)).statusCode).toBe(204);
+      expect(formatFailure(await first.reportState())).toBe('404 notMember');
     });
 
     test('returns 204 for a member that is already removed', async () => {
-      await second.request('DELETE', url);
+      await second.sendRequest('DELETE', url);
 
-      expect((await second.request('DELETE', url)).statusCode).toBe(204);
+      expect((await second.sendRequest('DELETE', url)).statusCode).toBe(204);
     });
 
     test('returns 400 for a malformed memberId', async () => {
-      const response = await first.request('DELETE', `/households/${id}/members/%00`);
+      const response = await first.sendRequest('DELETE', `/households/${id}/members/%00`);
 
       expect(formatFailure(response)).toBe('400 invalidRequest');
     });
