@@ -1,24 +1,22 @@
 import type { ReactElement } from 'react';
 
 import { ConfirmSheet } from './ConfirmSheet';
-import { navigateBack } from './navigation';
+import { DISCARD_TEXTS } from './discardTexts';
 
 interface DiscardSheetProps {
   isOpen: boolean;
+  onDiscard: () => void;
   onClose: () => void;
 }
 
-export function DiscardSheet({ isOpen, onClose }: DiscardSheetProps): ReactElement {
+export function DiscardSheet({ isOpen, onDiscard, onClose }: DiscardSheetProps): ReactElement {
   return (
     <ConfirmSheet
       isOpen={isOpen}
-      title="Leave without saving?"
-      message="What you entered here will be lost."
-      confirmLabel="Leave"
-      cancelLabel="Keep editing"
+      {...DISCARD_TEXTS}
       onConfirm={() => {
         onClose();
-        navigateBack();
+        onDiscard();
       }}
       onClose={onClose}
     />
