@@ -7,7 +7,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { BrandGradient } from '../../../components/BrandGradient';
@@ -22,20 +22,22 @@ const CENTRE_BUTTON_STYLE = {
   justifyContent: 'center',
 } as const;
 
+/** iOS has no accessibility trait for a tab, and would announce no role. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
+/** Drawn over the gap in the tab list, whose children must all be tabs. */
 function LogTreatmentButton(): ReactElement {
   return (
-    <View className="flex-1 items-center">
-      <Pressable
-        role="button"
-        aria-label="Log treatment"
-        onPress={() => router.navigate('/treatment')}
-        className="-mt-3 rounded-full border border-border bg-surface p-[3px] active:opacity-80"
-      >
-        <BrandGradient style={CENTRE_BUTTON_STYLE}>
-          <Icon icon={Plus} color="onHero" size={26} />
-        </BrandGradient>
-      </Pressable>
-    </View>
+    <Pressable
+      role="button"
+      aria-label="Log treatment"
+      onPress={() => router.navigate('/treatment')}
+      className="absolute -top-3 self-center rounded-full border border-border bg-surface p-[3px] active:opacity-80"
+    >
+      <BrandGradient style={CENTRE_BUTTON_STYLE}>
+        <Icon icon={Plus} color="onHero" size={26} />
+      </BrandGradient>
+    </Pressable>
   );
 }
 
@@ -47,8 +49,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     const color = isCurrent ? 'accent' : 'textSecondary';
     return (
       <Pressable
-        role="link"
-        aria-label={isCurrent ? `${label}, current tab` : label}
+        role={TAB_ROLE}
+        aria-label={label}
+        aria-selected={isCurrent}
         onPress={() => navigation.navigate(routeName)}
         className="min-h-14 flex-1 items-center justify-center gap-1 pt-1.5 active:opacity-60"
       >
@@ -62,18 +65,21 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View
-      className="flex-row border-t border-border bg-surface"
+      className="border-t border-border bg-surface"
       style={{ paddingBottom: Math.max(insets.bottom - 8, 4) }}
     >
-      {renderTab('index', 'Checklist', ListChecks)}
-      {isPrimaryCarer && (
-        <>
-          {renderTab('history', 'History', History)}
-          <LogTreatmentButton />
-          {renderTab('pump', 'Pump', Droplets)}
-        </>
-      )}
-      {renderTab('settings', 'Settings', Settings)}
+      <View role="tablist" className="flex-row">
+        {renderTab('index', 'Checklist', ListChecks)}
+        {isPrimaryCarer && (
+          <>
+            {renderTab('history', 'History', History)}
+            <View className="flex-1" />
+            {renderTab('pump', 'Pump', Droplets)}
+          </>
+        )}
+        {renderTab('settings', 'Settings', Settings)}
+      </View>
+      {isPrimaryCarer && <LogTreatmentButton />}
     </View>
   );
 }
