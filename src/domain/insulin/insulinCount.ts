@@ -25,12 +25,17 @@ export type InsulinCount =
   | { status: 'noSnapshot'; snapshot: null }
   | { status: 'unreadableTreatment'; snapshot: InsulinSnapshot };
 
+interface UnreadableTreatment {
+  id: string;
+  /** An upper bound of the treatment's `givenAt`. */
+  at: number;
+}
+
 interface InsulinCountInput {
   /** The newest snapshot. */
   snapshot: InsulinSnapshot | null;
   treatments: readonly Treatment[];
-  /** `at` is an upper bound of the treatment's `givenAt`. */
-  unreadableTreatments?: readonly { id: string; at: number }[];
+  unreadableTreatments?: readonly UnreadableTreatment[];
 }
 
 /** Returns the earliest `givenAt` that can count against `snapshot`: the start of its minute. */
@@ -62,6 +67,13 @@ export function getBackdatedDoses(
   );
 }
 
+/** Returns false only when getDoseStatus could not return `counted`, whatever the treatment holds. */
+function mayBeCountedDose({ id, at }: UnreadableTreatment, snapshot: InsulinSnapshot): boolean {
+  const countStartAt = getCountStartAt(snapshot);
+  const wasCreatedBeforeSnapshot = snapshot.unreadableTreatmentIds.includes(id);
+  return at >= (wasCreatedBeforeSnapshot ? countStartAt + MINUTE_MS : countStartAt);
+}
+
 /** Subtracts the counted doses from `snapshot`. The result is never stored and never clamped. */
 export function calculateInsulinCount({
   snapshot,
@@ -70,11 +82,9 @@ export function calculateInsulinCount({
 }: InsulinCountInput): InsulinCount {
   if (!snapshot) return { status: 'noSnapshot', snapshot };
 
-  const mayMissDose = unreadableTreatments.some(
-    ({ id, at }) =>
-      at >= getCountStartAt(snapshot) && !snapshot.unreadableTreatmentIds.includes(id),
-  );
-  if (mayMissDose) return { status: 'unreadableTreatment', snapshot };
+  if (unreadableTreatments.some((treatment) => mayBeCountedDose(treatment, snapshot))) {
+    return { status: 'unreadableTreatment', snapshot };
+  }
 
   const countedDoses = treatments
     .filter((treatment) => getDoseStatus(treatment, snapshot) === 'counted')
