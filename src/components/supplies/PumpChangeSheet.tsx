@@ -52,14 +52,14 @@ function PumpChangeForm({ onSaved }: { onSaved: () => void }): ReactElement {
         </>
       }
     >
-      <AppText color="textSecondary">
-        How much insulin is in the pump now? The count starts again from this number.
-      </AppText>
       <NumberField
         {...fieldProps}
         label="Units in the pump"
         hint={`A full reservoir holds ${formatInsulinUnits(reservoirU)}. Lower it if you filled less.`}
       />
+      <AppText color="textSecondary">
+        Enter the units now in the pump. The count starts again from this number.
+      </AppText>
     </SheetBody>
   );
 }

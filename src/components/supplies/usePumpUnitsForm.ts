@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { parseDecimal } from '../../domain/input/decimal';
 import { formatInsulinAmount } from '../../domain/insulin/insulinUnits';
@@ -40,6 +41,10 @@ export function usePumpUnitsForm(initialText: string): PumpUnitsForm {
       onChangeText: field.onChange,
       onStep: stepUnits,
     },
-    submitForm: (onValid) => void handleSubmit(({ insulinU }) => onValid(insulinU))(),
+    submitForm: (onValid) => {
+      // On a small phone the keyboard leaves no room for the error below the field.
+      Keyboard.dismiss();
+      void handleSubmit(({ insulinU }) => onValid(insulinU))();
+    },
   };
 }
