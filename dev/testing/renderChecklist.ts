@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createStores, loadStores } from '../../src/store/stores';
 import type { FamilyOptions } from '../demo/seedFamily';
@@ -7,7 +7,7 @@ import { FAKE_HOUSEHOLD, type FakeHouseholdBackend } from '../fakes/fakeHousehol
 import type { FakePhoneInputs } from '../fakes/fakePhone';
 import { createFakeServices } from '../fakes/fakeServices';
 import { createReadingSeries } from './readingSeries';
-import { advanceTime, renderApp } from './renderApp';
+import { renderApp } from './renderApp';
 
 interface RenderChecklistOptions {
   phone?: Partial<FakePhoneInputs>;
@@ -53,9 +53,4 @@ export function getRowSummary(title: string): string {
   const prefix = `${title}: `;
   const row = screen.getByLabelText(new RegExp(`^${prefix}`));
   return String(row.props['aria-label']).slice(prefix.length);
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
 }

@@ -4,14 +4,21 @@ import { expect, type Page } from '@playwright/test';
 
 import { GRANTED_PERMISSION } from '../../dev/fakes/fakePhone';
 import type { Preview } from '../../dev/preview/startPreview';
-import { captureState, LONG_PERSON_NAME, switchToSmallPhone } from '../support/captureState';
+import { createSeedDose } from '../../dev/testing/createSeedDose';
+import {
+  captureState,
+  LONG_PERSON_NAME,
+  switchToLargeText,
+  switchToSmallPhone,
+} from '../support/captureState';
 import { test } from '../support/fixtures';
 
 declare const emberwatchPreview: Preview;
 
-const createDose = (amount: number) =>
-  ({ type: 'correctionInsulin', amount, unit: 'U', ageMin: 30 }) as const;
-const SHORT_FAMILY = { pumpReading: { insulinU: 22, ageMin: 122 }, treatments: [createDose(4)] };
+const SHORT_FAMILY = {
+  pumpReading: { insulinU: 22, ageMin: 122 },
+  treatments: [createSeedDose(4)],
+};
 
 /** Creates a household on the preview phone, and joins a second phone to it over HTTP. */
 async function addSecondPhone(page: Page, backendUrl: string, device: object) {
@@ -36,7 +43,7 @@ async function scrollToText(page: Page, text: string) {
 }
 
 test('all pass, then a running night', async ({ phone, page }) => {
-  await phone.launch({ family: { treatments: [createDose(4)] } });
+  await phone.launch({ family: { treatments: [createSeedDose(4)] } });
   await expect(page.getByText('All clear')).toBeVisible();
   await captureState(phone, 'checklist-all-pass');
   await scrollToText(page, 'Pump and sensor');
@@ -60,9 +67,11 @@ test('first run and permission denied', async ({ phone, page }) => {
 
   await phone.pressButton('Continue anyway: Insulin for tonight');
   await phone.setState({ notificationPermission: { ...GRANTED_PERMISSION, status: 'denied' } });
-  await page.evaluate(() => emberwatchPreview.runtime.stores.deviceStatus.getState().refresh());
+  await page.evaluate(() =>
+    emberwatchPreview.runtime.stores.deviceStatus.getState().refreshStatus(),
+  );
   await phone.pressButton('Show what to fix: Notifications');
-  await expect(page.getByText('Turned off for Emberwatch')).toBeInViewport();
+  await expect(page.getByText('Turned off or silenced for Emberwatch')).toBeInViewport();
   await captureState(phone, 'checklist-permission-denied');
 });
 
@@ -88,10 +97,14 @@ test('warnings and a negative count', async ({ phone, page }) => {
   });
   await expect(page.getByText('3 to note')).toBeVisible();
   await captureState(phone, 'checklist-old-pump-reading');
-  await scrollToText(page, 'Pump and sensor');
+  await phone.pressButton(/^Show note 1 of 3/);
+  await expect(page.getByText('Have a new sensor ready.')).toBeInViewport();
   await captureState(phone, 'checklist-warnings');
+  await switchToLargeText(phone);
+  await scrollToText(page, 'Bedtime check');
+  await captureState(phone, 'checklist-large-text');
 
-  await phone.launch({ family: { treatments: [createDose(65)] } });
+  await phone.launch({ family: { treatments: [createSeedDose(65)] } });
   await expect(page.getByText('Check doses')).toBeVisible();
   await captureState(phone, 'checklist-negative-count');
 });
@@ -141,7 +154,7 @@ test('small phone', async ({ phone, page, addresses }) => {
       personName: LONG_PERSON_NAME,
       settings: { unit: 'mmol' },
       pumpReading: { insulinU: 24, ageMin: 122 },
-      treatments: [createDose(4.05)],
+      treatments: [createSeedDose(4.05)],
     },
   });
   await addSecondPhone(page, addresses.backendUrl, { label: LONG_PERSON_NAME, charging: false });
@@ -152,4 +165,7 @@ test('small phone', async ({ phone, page, addresses }) => {
   await phone.pressButton('Show what to fix: All phones charging');
   await expect(page.getByText(/^Plug in Maximiliana/)).toBeInViewport();
   await captureState(phone, 'checklist-small-failing-row');
+  await phone.pressButton('Continue anyway: All phones charging');
+  await expect(page.getByRole('button', { name: /^Show note/ })).toBeVisible();
+  await captureState(phone, 'checklist-small-warning');
 });

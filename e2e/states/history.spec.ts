@@ -2,7 +2,12 @@ import { expect } from '@playwright/test';
 
 import type { FamilyOptions } from '../../dev/demo/seedFamily';
 import { MINUTE_MS } from '../../src/domain/time/durations';
-import { captureState, LONG_PERSON_NAME, switchToSmallPhone } from '../support/captureState';
+import {
+  captureState,
+  LONG_PERSON_NAME,
+  switchToLargeText,
+  switchToSmallPhone,
+} from '../support/captureState';
 import { test } from '../support/fixtures';
 
 const TREATMENTS: FamilyOptions['treatments'] = [
@@ -32,6 +37,10 @@ test('several nights, a quiet night, delete and undo', async ({ phone, page }) =
   await phone.relaunch('/history');
   await page.getByText('A quiet night').evaluate((row) => row.scrollIntoView({ block: 'center' }));
   await captureState(phone, 'history-quiet-night');
+
+  await switchToLargeText(phone);
+  await page.getByText('Tonight', { exact: true }).scrollIntoViewIfNeeded();
+  await captureState(phone, 'history-large-text');
 });
 
 test('a dose before the pump reading, and a monitoring gap', async ({ phone, page }) => {
@@ -46,7 +55,7 @@ test('a dose before the pump reading, and a monitoring gap', async ({ phone, pag
   await phone.suspendApp(12 * MINUTE_MS);
   await phone.pressButton('Checklist');
   await page
-    .getByRole('link', { name: /^History/ })
+    .getByRole('tab', { name: /^History/ })
     .last()
     .click();
   await expect(page.getByText(/^Not watching \d/).last()).toBeVisible();

@@ -1,15 +1,17 @@
 import { expect } from '@playwright/test';
 
-import { captureState, LONG_PERSON_NAME, switchToSmallPhone } from '../support/captureState';
+import { createSeedDose } from '../../dev/testing/createSeedDose';
+import {
+  captureState,
+  LONG_PERSON_NAME,
+  switchToLargeText,
+  switchToSmallPhone,
+} from '../support/captureState';
 import { test } from '../support/fixtures';
-
-function createDose(amount, ageMin) {
-  return { type: 'correctionInsulin', unit: 'U', amount, ageMin };
-}
 
 const FAMILY = {
   pumpReading: { insulinU: 52.5, ageMin: 122 },
-  treatments: [createDose(4, 87), createDose(2.5, 37)],
+  treatments: [createSeedDose(4, 87), createSeedDose(2.5, 37)],
   sensorAgeHours: 228.2,
 };
 
@@ -70,16 +72,22 @@ test('expired pump reading and overdue', async ({ phone, page }) => {
 
 test('short, with many doses', async ({ phone, page }) => {
   const treatments = [6, 4.5, 3, 5, 2, 1.55].map((amount, index) =>
-    createDose(amount, 500 - index * 90),
+    createSeedDose(amount, 500 - index * 90),
   );
   const family = { pumpReading: { insulinU: 42, ageMin: 560 }, treatments };
   await phone.launch({ path: '/pump', family });
   await expect(page.getByText('0.05 U short of your 20 U minimum')).toBeVisible();
   await captureState(phone, 'pump-short');
+
+  await switchToLargeText(phone);
+  await captureState(phone, 'pump-large-text');
 });
 
 test('negative, then unreadable', async ({ phone, page }) => {
-  const family = { pumpReading: { insulinU: 30, ageMin: 60 }, treatments: [createDose(45, 20)] };
+  const family = {
+    pumpReading: { insulinU: 30, ageMin: 60 },
+    treatments: [createSeedDose(45, 20)],
+  };
   await phone.launch({ path: '/pump', family });
   await expect(page.getByText('More is logged than the pump held')).toBeVisible();
   await captureState(phone, 'pump-negative');
@@ -98,7 +106,7 @@ test('during a night', async ({ phone, page }) => {
   await phone.launch({ family: FAMILY });
   await phone.startNight();
   await phone.pressButton('Checklist');
-  await page.getByRole('link', { name: 'Pump' }).click();
+  await page.getByRole('tab', { name: 'Pump' }).click();
   await expect(page.getByText('Left now')).toBeVisible();
   await captureState(phone, 'pump-during-night');
 });

@@ -1,10 +1,16 @@
 import { expect, type Page } from '@playwright/test';
 
+import { createSeedDose } from '../../dev/testing/createSeedDose';
 import { MINUTE_MS } from '../../src/domain/time/durations';
-import { captureState, LONG_PERSON_NAME, switchToSmallPhone } from '../support/captureState';
+import {
+  captureState,
+  LONG_PERSON_NAME,
+  switchToLargeText,
+  switchToSmallPhone,
+} from '../support/captureState';
 import { test } from '../support/fixtures';
 
-const DOSE = { type: 'correctionInsulin', amount: 4, unit: 'U', ageMin: 37 } as const;
+const DOSE = createSeedDose(4, 37);
 
 function selectChoice(page: Page, name: string): Promise<void> {
   return page.getByRole('radio', { name, exact: true }).click();
@@ -37,6 +43,9 @@ test('each type', async ({ phone, page }) => {
   await page.getByRole('textbox', { name: 'Note' }).fill('Dinner bolus');
   await expect(page.getByRole('radio', { name: 'Insulin (U)' })).toBeChecked();
   await captureState(phone, 'treatment-other');
+
+  await switchToLargeText(phone);
+  await captureState(phone, 'treatment-large-text');
 });
 
 test('errors and questions', async ({ phone, page }) => {

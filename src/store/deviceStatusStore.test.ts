@@ -13,11 +13,11 @@ const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-describe('refresh', () => {
+describe('refreshStatus', () => {
   test('reads every value', async () => {
     const { store } = createTestContext();
 
-    await store.getState().refresh();
+    await store.getState().refreshStatus();
 
     expect(store.getState()).toMatchObject({
       battery: { level: 0.82, charging: true },
@@ -34,7 +34,7 @@ describe('refresh', () => {
   ])('maps isExemptFromOptimization %s to %s', async (isExemptFromOptimization, expected) => {
     const { store } = createTestContext({ isExemptFromOptimization });
 
-    await store.getState().refresh();
+    await store.getState().refreshStatus();
 
     expect(store.getState().backgroundExemption).toBe(expected);
   });
@@ -50,10 +50,10 @@ describe('refresh', () => {
     ],
   ])('replaces the previous value with null when its read %s', async (_failure, getVolume) => {
     const { services, store } = createTestContext();
-    await store.getState().refresh();
+    await store.getState().refreshStatus();
     services.volume.getVolume = getVolume;
 
-    void store.getState().refresh();
+    void store.getState().refreshStatus();
     await jest.advanceTimersByTimeAsync(2000);
 
     expect(store.getState().volume).toBeNull();
@@ -63,7 +63,7 @@ describe('refresh', () => {
     const { services, store } = createTestContext();
     services.battery.getStatus = createPendingPromise;
 
-    void store.getState().refresh();
+    void store.getState().refreshStatus();
     await flushPromises();
 
     expect(store.getState().volume).toBe(0.8);
@@ -73,8 +73,8 @@ describe('refresh', () => {
     const { services, store } = createTestContext();
     jest.spyOn(services.volume, 'getVolume').mockImplementationOnce(createPendingPromise);
 
-    void store.getState().refresh();
-    await store.getState().refresh();
+    void store.getState().refreshStatus();
+    await store.getState().refreshStatus();
     await jest.advanceTimersByTimeAsync(2000);
 
     expect(store.getState().volume).toBe(0.8);
@@ -82,12 +82,12 @@ describe('refresh', () => {
 
   test('does not notify subscribers when every value is equal', async () => {
     const { services, store } = createTestContext();
-    await store.getState().refresh();
+    await store.getState().refreshStatus();
     services.phone.setState({ battery: { level: 0.82, charging: true } });
     const listener = jest.fn();
     store.subscribe(listener);
 
-    await store.getState().refresh();
+    await store.getState().refreshStatus();
 
     expect(listener).not.toHaveBeenCalled();
   });

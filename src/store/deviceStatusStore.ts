@@ -10,7 +10,7 @@ const READ_TIMEOUT_MS = 2 * SECOND_MS;
 
 interface DeviceStatusState extends DeviceStatus {
   /** Reads every value independently. Never rejects, and resolves within READ_TIMEOUT_MS. */
-  refresh: () => Promise<void>;
+  refreshStatus: () => Promise<void>;
   /** Refreshes now and on every battery, volume and foreground event. */
   startWatching: () => Unsubscribe;
 }
@@ -37,17 +37,17 @@ export function createDeviceStatusStore(services: DeviceStatusServices): DeviceS
 
     async function updateValue<Key extends keyof DeviceStatus>(
       key: Key,
-      read: () => Promise<DeviceStatus[Key]>,
+      readValue: () => Promise<DeviceStatus[Key]>,
     ): Promise<void> {
       const refreshIndex = latestRefreshIndex;
-      const value = await callWithTimeout(read, READ_TIMEOUT_MS, UNKNOWN_DEVICE_STATUS[key]);
+      const value = await callWithTimeout(readValue, READ_TIMEOUT_MS, UNKNOWN_DEVICE_STATUS[key]);
       // A slow read must not overwrite the result of a read that started after it.
       if (refreshIndex < (appliedRefreshIndexes.get(key) ?? 0)) return;
       appliedRefreshIndexes.set(key, refreshIndex);
       if (!shallow<unknown>(get()[key], value)) set({ [key]: value });
     }
 
-    async function refresh(): Promise<void> {
+    async function refreshStatus(): Promise<void> {
       latestRefreshIndex += 1;
       await Promise.all([
         updateValue('battery', () => battery.getStatus()),
@@ -59,7 +59,7 @@ export function createDeviceStatusStore(services: DeviceStatusServices): DeviceS
     }
 
     function startWatching(): Unsubscribe {
-      const handleEvent = (): void => void refresh();
+      const handleEvent = (): void => void refreshStatus();
       const subscriptions = [
         battery.subscribe(handleEvent),
         volume.subscribe(handleEvent),
@@ -69,6 +69,6 @@ export function createDeviceStatusStore(services: DeviceStatusServices): DeviceS
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     }
 
-    return { ...UNKNOWN_DEVICE_STATUS, refresh, startWatching };
+    return { ...UNKNOWN_DEVICE_STATUS, refreshStatus, startWatching };
   });
 }

@@ -1,17 +1,10 @@
-import { getChangeDue } from '../supplies/changeDue';
+import { formatDueDuration, getChangeDue } from '../supplies/changeDue';
 import type { Supplies, SupplyKind } from '../supplies/supplies';
-import { HOUR_MS, MINUTE_MS } from '../time/durations';
-import { formatMinutes } from '../time/formatDuration';
+import { HOUR_MS } from '../time/durations';
 import { createFailure, createPass, createWarning, type CheckOutcome } from './checkRow';
 
 /** With less time left than this, the change falls due before morning. */
 const OVERNIGHT_DURATION_MS = 8 * HOUR_MS;
-
-/** Rounds to whole hours from 1 h, and to at least 1 min below that. */
-function formatRoundedDuration(durationMs: number): string {
-  const stepMs = durationMs < HOUR_MS ? MINUTE_MS : HOUR_MS;
-  return formatMinutes((Math.max(1, Math.round(durationMs / stepMs)) * stepMs) / MINUTE_MS);
-}
 
 export function evaluateChangeDue(kind: SupplyKind, supplies: Supplies, now: number): CheckOutcome {
   const due = getChangeDue(supplies[`${kind}ChangedAt`], supplies[`${kind}Days`], now);
@@ -23,7 +16,7 @@ export function evaluateChangeDue(kind: SupplyKind, supplies: Supplies, now: num
     });
   }
 
-  const duration = formatRoundedDuration(Math.abs(due.remainingMs));
+  const duration = formatDueDuration(due.remainingMs);
   if (due.status === 'notDue') return createPass(`Next change in ${duration}`);
 
   const subject = kind === 'sensor' ? 'Sensor change' : 'Pump change';

@@ -31,7 +31,7 @@ export interface ChecklistInput {
 
 interface Check extends Pick<CheckRow, 'key' | 'group' | 'title'> {
   /** Returns null when the row is hidden. */
-  evaluate: (input: ChecklistInput) => CheckOutcome | null;
+  evaluateOutcome: (input: ChecklistInput) => CheckOutcome | null;
 }
 
 const CHECKS: Check[] = [
@@ -39,68 +39,70 @@ const CHECKS: Check[] = [
     key: 'insulin',
     group: 'insulin',
     title: 'Insulin for tonight',
-    evaluate: ({ insulinCount, settings }) => evaluateInsulin(insulinCount, settings.minInsulinU),
+    evaluateOutcome: ({ insulinCount, settings }) =>
+      evaluateInsulin(insulinCount, settings.minInsulinU),
   },
   {
     key: 'charging',
     group: 'phones',
     title: 'All phones charging',
-    evaluate: ({ device, household, now }) => evaluateCharging(device.battery, household, now),
+    evaluateOutcome: ({ device, household, now }) =>
+      evaluateCharging(device.battery, household, now),
   },
   {
     key: 'silentMode',
     group: 'phones',
     title: 'Not on silent',
-    evaluate: ({ device, confirmations, now }) =>
+    evaluateOutcome: ({ device, confirmations, now }) =>
       evaluateSilentMode(device, isSoundConfirmed(confirmations.sound, device, now)),
   },
   {
     key: 'volume',
     group: 'phones',
     title: 'Volume',
-    evaluate: ({ device, settings }) => evaluateVolume(device.volume, settings.minVolume),
+    evaluateOutcome: ({ device, settings }) => evaluateVolume(device.volume, settings.minVolume),
   },
   {
     key: 'notifications',
     group: 'phones',
     title: 'Notifications',
-    evaluate: ({ device }) => evaluateNotifications(device.notificationPermission),
+    evaluateOutcome: ({ device }) => evaluateNotifications(device.notificationPermission),
   },
   {
     key: 'background',
     group: 'phones',
     title: 'Runs in background',
-    evaluate: ({ device }) => evaluateBackground(device.backgroundExemption),
+    evaluateOutcome: ({ device }) => evaluateBackground(device.backgroundExemption),
   },
   {
     key: 'pumpReading',
     group: 'supplies',
     title: 'Pump reading is recent',
-    evaluate: ({ insulinCount, now }) => evaluatePumpReading(insulinCount.snapshot, now),
+    evaluateOutcome: ({ insulinCount, now }) => evaluatePumpReading(insulinCount.snapshot, now),
   },
   {
     key: 'sensor',
     group: 'supplies',
     title: 'Sensor',
-    evaluate: ({ supplies, now }) => evaluateChangeDue('sensor', supplies, now),
+    evaluateOutcome: ({ supplies, now }) => evaluateChangeDue('sensor', supplies, now),
   },
   {
     key: 'pump',
     group: 'supplies',
     title: 'Pump',
-    evaluate: ({ supplies, now }) => evaluateChangeDue('pump', supplies, now),
+    evaluateOutcome: ({ supplies, now }) => evaluateChangeDue('pump', supplies, now),
   },
   {
     key: 'readings',
     group: 'monitoring',
     title: 'Readings arriving',
-    evaluate: ({ glucose, settings, now }) => evaluateReadings(glucose, settings, now),
+    evaluateOutcome: ({ glucose, settings, now }) => evaluateReadings(glucose, settings, now),
   },
   {
     key: 'secondCarer',
     group: 'monitoring',
     title: 'Second carer',
-    evaluate: ({ household, now }) => evaluateSecondCarer(household, now),
+    evaluateOutcome: ({ household, now }) => evaluateSecondCarer(household, now),
   },
 ];
 
@@ -138,8 +140,8 @@ function isAwaitingResponse(row: CheckRow, input: ChecklistInput): boolean {
 
 /** Returns the visible rows in display order. */
 export function evaluateChecklist(input: ChecklistInput): CheckRow[] {
-  return CHECKS_BY_ROLE[input.role].flatMap(({ evaluate, ...check }): CheckRow[] => {
-    const outcome = evaluate(input);
+  return CHECKS_BY_ROLE[input.role].flatMap(({ evaluateOutcome, ...check }): CheckRow[] => {
+    const outcome = evaluateOutcome(input);
     if (outcome === null) return [];
 
     const row = { ...check, ...outcome };

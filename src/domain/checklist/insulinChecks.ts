@@ -1,14 +1,10 @@
+import { UNKNOWN_COUNT_DETAILS } from '../insulin/describeSufficiency';
 import type { InsulinCount } from '../insulin/insulinCount';
 import type { InsulinSnapshot } from '../insulin/insulinSnapshot';
-import { getInsulinSufficiency, getSnapshotAge } from '../insulin/insulinSufficiency';
+import { getInsulinSufficiency, getSnapshotStatus } from '../insulin/insulinSufficiency';
 import { formatInsulinUnits } from '../insulin/insulinUnits';
 import { formatElapsedTime } from '../time/formatDuration';
 import { createFailure, createPass, createWarning, type CheckOutcome } from './checkRow';
-
-export const UNKNOWN_COUNT_DETAILS = {
-  noSnapshot: 'No pump reading yet',
-  unreadableTreatment: 'A saved treatment can’t be read',
-};
 
 export function evaluateInsulin(count: InsulinCount, minInsulinU: number): CheckOutcome {
   const sufficiency = getInsulinSufficiency(count, minInsulinU);
@@ -53,7 +49,7 @@ export function evaluatePumpReading(
 ): CheckOutcome | null {
   if (snapshot === null) return null;
 
-  const { status } = getSnapshotAge(snapshot, now);
+  const status = getSnapshotStatus(snapshot, now);
   const detail = `Entered ${formatElapsedTime(snapshot.enteredAt, now)}`;
   if (status === 'recent') return createPass(detail);
 

@@ -21,8 +21,8 @@ export function evaluateNotifications(
   }
   if (permission.status === 'denied') {
     return createFailure({
-      detail: 'Turned off for Emberwatch',
-      hint: 'Turn them on, or you won’t be told if monitoring stops.',
+      detail: 'Turned off or silenced for Emberwatch',
+      hint: 'Turn on notifications and their sounds, or you won’t hear if monitoring stops.',
       fixAction: 'openAppSettings',
       causeKey: 'denied',
     });

@@ -1,15 +1,17 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { GRANTED_PERMISSION } from '../../../dev/fakes/fakePhone';
+import { createSeedDose } from '../../../dev/testing/createSeedDose';
 import { createTreatment } from '../../../dev/testing/factories';
 import { advanceTime } from '../../../dev/testing/renderApp';
-import { getRowSummary, pressButton, renderChecklist } from '../../../dev/testing/renderChecklist';
+import { getRowSummary, renderChecklist } from '../../../dev/testing/renderChecklist';
+import { fillField, pressButton } from '../../../dev/testing/screenActions';
 import { MINUTE_MS } from '../../domain/time/durations';
 
 const SHORT_FAMILY = {
   pumpReading: { insulinU: 22, ageMin: 122 },
-  treatments: [{ type: 'correctionInsulin', amount: 4, unit: 'U', ageMin: 30 }],
+  treatments: [createSeedDose(4)],
 };
 
 describe('rows', () => {
@@ -42,6 +44,26 @@ describe('rows', () => {
     await renderChecklist({ family: { pumpReading: { insulinU: 50, ageMin: 13 * 60 } } });
 
     expect(getRowSummary('Insulin for tonight')).toMatch(/^Check the pump/);
+  });
+});
+
+describe('the warning bar', () => {
+  const TWO_WARNINGS = { family: { sensorAgeHours: 9.5 * 24 }, phone: { ringerMode: 'hidden' } };
+
+  test('names a due change before a phone warning', async () => {
+    await renderChecklist(TWO_WARNINGS);
+
+    expect(
+      screen.getByLabelText('Show note 1 of 2: Sensor. Sensor change due tomorrow, in 12 h'),
+    ).toBeOnTheScreen();
+  });
+
+  test('names the next warning after a press', async () => {
+    await renderChecklist(TWO_WARNINGS);
+
+    await pressButton(/^Show note 1 of 2/);
+
+    expect(screen.getByLabelText(/^Show note 2 of 2: Not on silent/)).toBeOnTheScreen();
   });
 });
 
@@ -135,7 +157,7 @@ describe('fix actions', () => {
     await renderChecklist({ family: { pumpReading: null } });
 
     await pressButton('Update from pump: Insulin for tonight');
-    fireEvent.changeText(screen.getByLabelText(/^Units in the pump/), '46');
+    await fillField('Units in the pump', '46');
     await pressButton('Save reading');
 
     expect(getRowSummary('Insulin for tonight')).toMatch(/^Enough\. 46 U left/);

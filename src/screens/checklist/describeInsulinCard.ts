@@ -1,15 +1,14 @@
 import type { Status } from '../../components/statusAppearance';
 import type { ChecklistInput } from '../../domain/checklist/evaluateChecklist';
-import { UNKNOWN_COUNT_DETAILS } from '../../domain/checklist/insulinChecks';
+import { describeSufficiency } from '../../domain/insulin/describeSufficiency';
 import type { KnownInsulinCount } from '../../domain/insulin/insulinCount';
-import { getInsulinSufficiency, getSnapshotAge } from '../../domain/insulin/insulinSufficiency';
+import { getInsulinSufficiency } from '../../domain/insulin/insulinSufficiency';
 import {
   formatInsulinAmount,
   formatInsulinUnits,
   subtractInsulin,
 } from '../../domain/insulin/insulinUnits';
 import { formatDayAndTime } from '../../domain/time/localTime';
-import { describeSufficiency } from '../pump/describeSufficiency';
 
 interface InsulinCardContent {
   amount: string;
@@ -34,18 +33,12 @@ export function describeInsulinCard(
   { insulinCount: count, settings, now }: ChecklistInput,
   uses24HourClock: boolean,
 ): InsulinCardContent {
+  const { status, label, detail } = describeSufficiency(count, settings.minInsulinU, now);
   if (count.status !== 'known') {
-    return {
-      amount: '?',
-      pill: { status: 'fail', label: 'Unknown' },
-      margin: null,
-      calculation: UNKNOWN_COUNT_DETAILS[count.status],
-    };
+    return { amount: '?', pill: { status, label }, margin: null, calculation: detail };
   }
 
   const sufficiency = getInsulinSufficiency(count, settings.minInsulinU);
-  const snapshotAge = getSnapshotAge(count.snapshot, now);
-  const { status, label } = describeSufficiency(sufficiency, snapshotAge, settings.minInsulinU);
   const marginU = sufficiency.status === 'enough' && status === 'pass' ? sufficiency.marginU : 0;
 
   return {

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeHouseholdBackend } from '../../../dev/fakes/fakeHouseholdClient';
 import { advanceTime } from '../../../dev/testing/renderApp';
-import { getRowSummary, pressButton, renderChecklist } from '../../../dev/testing/renderChecklist';
+import { getRowSummary, renderChecklist } from '../../../dev/testing/renderChecklist';
+import { pressButton } from '../../../dev/testing/screenActions';
 import { MINUTE_MS } from '../../domain/time/durations';
 
 function createBackend(phoneOverrides = {}) {

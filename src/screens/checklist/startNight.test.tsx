@@ -4,7 +4,8 @@ import { router } from 'expo-router';
 import { GRANTED_PERMISSION } from '../../../dev/fakes/fakePhone';
 import { createTreatment } from '../../../dev/testing/factories';
 import { advanceTime } from '../../../dev/testing/renderApp';
-import { getRowSummary, pressButton, renderChecklist } from '../../../dev/testing/renderChecklist';
+import { getRowSummary, renderChecklist } from '../../../dev/testing/renderChecklist';
+import { pressButton } from '../../../dev/testing/screenActions';
 import { DAY_MS, SECOND_MS } from '../../domain/time/durations';
 
 const TEST_SOUND_DURATION_MS = 4 * SECOND_MS;

@@ -1,13 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes/fakeServices';
+import { createSeedDose } from '../../../dev/testing/createSeedDose';
 import { APP_START_TIME, createReadingSeries } from '../../../dev/testing/readingSeries';
 import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
 import { fillField, pressButton } from '../../../dev/testing/screenActions';
 import { openTab } from '../../../dev/testing/treatmentActions';
 import { DAY_MS, MINUTE_MS } from '../../domain/time/durations';
 
-const DOSE = { type: 'correctionInsulin', amount: 4, unit: 'U', ageMin: 37 } as const;
+const DOSE = createSeedDose(4, 37);
 
 function renderHistory(family = {}) {
   return renderApp({ family, initialUrl: '/history' });

@@ -1,27 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
+import { PreviewDateTimePicker } from '../../../dev/preview/PreviewDateTimePicker';
+import { createSeedDose } from '../../../dev/testing/createSeedDose';
 import { createTreatment } from '../../../dev/testing/factories';
-import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
+import { renderApp } from '../../../dev/testing/renderApp';
+import { fillField, pressButton } from '../../../dev/testing/screenActions';
 import { SAVE_FAILED_MESSAGE } from '../../components/toast';
 import { HOUR_MS } from '../../domain/time/durations';
-
-function createDose(amount, ageMin = 30) {
-  return { type: 'correctionInsulin', unit: 'U', amount, ageMin };
-}
 
 /** The default family has a 50 U reading from 2 h ago, a 1-day-old pump and a 3-day-old sensor. */
 function openPumpScreen(family = {}) {
   return renderApp({ initialUrl: '/pump', family });
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
-}
-
-async function typeUnits(text) {
-  fireEvent.changeText(screen.getByLabelText('Units in the pump'), text);
-  await advanceTime(0);
 }
 
 function expectCount(text) {
@@ -35,7 +25,7 @@ describe('the calculation', () => {
     [30.05, '19.95 U. Not enough. 0.05 U short of your 20 U minimum'],
     [65, '−15 U. Check doses. More is logged than the pump held'],
   ])('after a dose of %d U shows %s', async (amount, expectedText) => {
-    await openPumpScreen({ treatments: [createDose(amount)] });
+    await openPumpScreen({ treatments: [createSeedDose(amount)] });
 
     expect(screen.getByLabelText(`Left now: ${expectedText}`)).toBeOnTheScreen();
   });
@@ -47,15 +37,28 @@ describe('the calculation', () => {
   });
 
   test('opens the editor of a pressed dose', async () => {
-    await openPumpScreen({ treatments: [createDose(4, 60), createDose(2.5)] });
+    await openPumpScreen({ treatments: [createSeedDose(4, 60), createSeedDose(2.5)] });
 
     await pressButton(/leaves 43\.5 U/);
 
     expect(screen).toHavePathnameWithParams('/treatment?id=seeded-1');
   });
 
+  test('opens one editor for a double tap on a dose', async () => {
+    const { getPathname } = await openPumpScreen({ treatments: [createSeedDose(4)] });
+    const doseRow = screen.getByRole('button', { name: /leaves 46 U/ });
+    act(() => {
+      fireEvent.press(doseRow);
+      fireEvent.press(doseRow);
+    });
+
+    await pressButton('Close');
+
+    expect(getPathname()).toBe('/pump');
+  });
+
   test('updates when a dose is deleted', async () => {
-    const { runtime } = await openPumpScreen({ treatments: [createDose(4)] });
+    const { runtime } = await openPumpScreen({ treatments: [createSeedDose(4)] });
 
     await act(() => runtime.stores.treatments.getState().deleteTreatment('seeded-0'));
 
@@ -72,13 +75,13 @@ describe('the calculation', () => {
   });
 
   test('sums the oldest of five doses into one line', async () => {
-    await openPumpScreen({ treatments: [60, 50, 40, 30, 20].map((age) => createDose(1, age)) });
+    await openPumpScreen({ treatments: [60, 50, 40, 30, 20].map((age) => createSeedDose(1, age)) });
 
     expect(screen.getByRole('button', { name: '2 earlier doses' })).toHaveTextContent(/−2 U/);
   });
 
   test('expands the subtotal of earlier doses', async () => {
-    await openPumpScreen({ treatments: [60, 50, 40, 30, 20].map((age) => createDose(1, age)) });
+    await openPumpScreen({ treatments: [60, 50, 40, 30, 20].map((age) => createSeedDose(1, age)) });
 
     await pressButton('2 earlier doses');
 
@@ -90,7 +93,7 @@ describe('Update from pump', () => {
   test('starts the count from a number typed with a comma', async () => {
     await openPumpScreen({ pumpReading: null });
     await pressButton('Update from pump');
-    await typeUnits('41,5');
+    await fillField('Units in the pump', '41,5');
 
     await pressButton('Save reading');
 
@@ -100,17 +103,28 @@ describe('Update from pump', () => {
   test('refuses more than the reservoir holds', async () => {
     await openPumpScreen();
     await pressButton('Update from pump');
-    await typeUnits('415');
+    await fillField('Units in the pump', '415');
 
     await pressButton('Save reading');
 
     expect(screen.getByText(/The reservoir holds 200 U/)).toBeOnTheScreen();
   });
 
+  test('dismisses the keyboard, which could cover the error', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    await openPumpScreen();
+    await pressButton('Update from pump');
+    dismissKeyboard.mockClear();
+
+    await pressButton('Save reading');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
   test('shows a failed save and keeps the input', async () => {
     const { services } = await openPumpScreen();
     await pressButton('Update from pump');
-    await typeUnits('41');
+    await fillField('Units in the pump', '41');
     services.storage.writeFailure = 'reject';
 
     await pressButton('Save reading');
@@ -122,7 +136,7 @@ describe('Update from pump', () => {
   test('is undone whole after a double tap on Save', async () => {
     await openPumpScreen();
     await pressButton('Update from pump');
-    await typeUnits('41');
+    await fillField('Units in the pump', '41');
     fireEvent.press(screen.getByRole('button', { name: 'Save reading' }));
     await pressButton('Save reading');
 
@@ -190,5 +204,17 @@ describe('change dates', () => {
     await pressButton('Save date');
 
     expect(screen.getByText('6 days')).toBeOnTheScreen();
+  });
+
+  test('a future time is refused with a message', async () => {
+    await openPumpScreen();
+    await pressButton(/Last sensor change/);
+    // Android's time dialog can return a value above maximumValue.
+    fireEvent(screen.UNSAFE_getByType(PreviewDateTimePicker), 'change', Date.now() + HOUR_MS);
+
+    await pressButton('Save date');
+
+    expect(screen.getByText(/^That time is still to come/)).toBeOnTheScreen();
+    expect(screen.queryByText(SAVE_FAILED_MESSAGE)).toBeNull();
   });
 });

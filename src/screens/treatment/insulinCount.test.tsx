@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createSeedDose } from '../../../dev/testing/createSeedDose';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { fillField, pressButton } from '../../../dev/testing/screenActions';
 import { enterCorrection, openTab, selectChoice } from '../../../dev/testing/treatmentActions';
@@ -7,7 +8,7 @@ import { enterCorrection, openTab, selectChoice } from '../../../dev/testing/tre
 /** Launches with a pump reading of 50 U and a 4 U correction, and opens that dose's editor. */
 async function openCorrection(firstTab = 'History') {
   const app = await renderApp({
-    family: { treatments: [{ type: 'correctionInsulin', amount: 4, unit: 'U', ageMin: 30 }] },
+    family: { treatments: [createSeedDose(4)] },
   });
   await openTab(firstTab);
   await openTab('History');

@@ -13,6 +13,7 @@ import type { CheckRow } from '../../../domain/checklist/checkRow';
 import { useMonitorMode } from '../../../hooks/useMonitorMode';
 import type { Checklist } from '../hooks/useChecklist';
 import { useFinishChecklist } from '../hooks/useFinishChecklist';
+import { WarningBar } from './WarningBar';
 
 const NO_BREAK_SPACE = '\u00a0';
 
@@ -80,6 +81,9 @@ export function ChecklistFooter({ checklist, onShowRow }: ChecklistFooterProps):
 
   return (
     <>
+      {findBlockingRow(checklist.rows) === null && (
+        <WarningBar rows={checklist.rows} onShowRow={onShowRow} />
+      )}
       {isOff && (
         <View className="-my-0.5 flex-row items-center justify-center gap-1.5">
           <Icon icon={BellOff} color="textSecondary" size={14} />

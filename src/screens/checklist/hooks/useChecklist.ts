@@ -70,7 +70,7 @@ export function useChecklist(): Checklist {
     rows,
     refreshAll,
     reevaluateRows: async () => {
-      await stores.deviceStatus.getState().refresh();
+      await stores.deviceStatus.getState().refreshStatus();
       return evaluateChecklist(getChecklistInput(stores, runState, services.clock.getTime()));
     },
     confirmFailure: (row) => {

@@ -24,7 +24,7 @@ export function useChecklistRefresh(): ChecklistRefresh {
 
   const refreshAll = useCallback(async () => {
     await Promise.all([
-      stores.deviceStatus.getState().refresh(),
+      stores.deviceStatus.getState().refreshStatus(),
       monitor.refreshReadings().then(() => setIsAwaitingReadings(false)),
       householdSync.refreshMembers().then(() => setIsAwaitingMembers(false)),
     ]);

@@ -33,7 +33,7 @@ export function useFixActions({ refreshAll, playSound }: FixDependencies): FixAc
 
   async function changeDeviceSetting(change: Promise<unknown>, message: string): Promise<void> {
     await change.catch(() => showToast(message));
-    await stores.deviceStatus.getState().refresh();
+    await stores.deviceStatus.getState().refreshStatus();
   }
 
   async function checkAgain(key: CheckKey): Promise<void> {

@@ -4,24 +4,19 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { STATUS_APPEARANCES } from '../../../components/statusAppearance';
+import { describeSufficiency } from '../../../domain/insulin/describeSufficiency';
 import type { KnownInsulinCount } from '../../../domain/insulin/insulinCount';
-import {
-  getInsulinSufficiency,
-  type SnapshotAge,
-} from '../../../domain/insulin/insulinSufficiency';
 import { formatInsulinUnits } from '../../../domain/insulin/insulinUnits';
 import { useSettings } from '../../../hooks/useSettings';
-import { describeSufficiency } from '../describeSufficiency';
 
 interface CountTotalRowProps {
   count: KnownInsulinCount;
-  snapshotAge: SnapshotAge;
+  now: number;
 }
 
-export function CountTotalRow({ count, snapshotAge }: CountTotalRowProps): ReactElement {
+export function CountTotalRow({ count, now }: CountTotalRowProps): ReactElement {
   const { minInsulinU } = useSettings();
-  const sufficiency = getInsulinSufficiency(count, minInsulinU);
-  const { status, label, detail } = describeSufficiency(sufficiency, snapshotAge, minInsulinU);
+  const { status, label, detail } = describeSufficiency(count, minInsulinU, now);
   const appearance = STATUS_APPEARANCES[status];
   const countText = formatInsulinUnits(count.countU);
 

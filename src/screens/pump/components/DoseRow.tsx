@@ -35,7 +35,7 @@ export function DoseRow({ dose, remainingU }: DoseRowProps): ReactElement {
           {formatInsulinUnits(isCounted ? -dose.amount : dose.amount)}
         </AppText>
       }
-      onPress={() => router.push({ pathname: '/treatment', params: { id: dose.id } })}
+      onPress={() => router.navigate({ pathname: '/treatment', params: { id: dose.id } })}
     />
   );
 }

@@ -9,7 +9,7 @@ import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { getBackdatedDoses, type KnownInsulinCount } from '../../../domain/insulin/insulinCount';
-import { getSnapshotAge } from '../../../domain/insulin/insulinSufficiency';
+import { getSnapshotStatus } from '../../../domain/insulin/insulinSufficiency';
 import { formatInsulinUnits, subtractInsulin } from '../../../domain/insulin/insulinUnits';
 import { MINUTE_MS } from '../../../domain/time/durations';
 import { formatElapsedTime } from '../../../domain/time/formatDuration';
@@ -38,7 +38,7 @@ export function InsulinCalculationCard({
   const treatments = useStore(useRuntime().stores.treatments, (state) => state.treatments);
   const [maxLineCount, setMaxLineCount] = useState(INITIAL_LINE_COUNT);
 
-  const snapshotAge = getSnapshotAge(snapshot, now);
+  const snapshotStatus = getSnapshotStatus(snapshot, now);
   const elapsedText = formatElapsedTime(snapshot.enteredAt, now);
   // The subtotal takes a line itself, so it always stands for at least two doses.
   const collapsedLineCount = lines.length > maxLineCount ? lines.length - maxLineCount + 1 : 0;
@@ -74,16 +74,16 @@ export function InsulinCalculationCard({
       {lines.slice(collapsedLineCount).map(({ dose, remainingU }) => (
         <DoseRow key={dose.id} dose={dose} remainingU={remainingU} />
       ))}
-      <CountTotalRow count={count} snapshotAge={snapshotAge} />
+      <CountTotalRow count={count} now={now} />
       <View className="gap-2 px-4 pb-3.5 pt-2.5">
         {count.countU < 0 && (
           <AppText variant="detail" weight="semibold">
             Tap a mistyped dose to correct it, or enter what the pump shows.
           </AppText>
         )}
-        {snapshotAge.status !== 'recent' && (
+        {snapshotStatus !== 'recent' && (
           <Notice
-            status={snapshotAge.status === 'old' ? 'warn' : 'fail'}
+            status={snapshotStatus === 'old' ? 'warn' : 'fail'}
             title={`Pump last read ${elapsedText}`}
             detail="Basal has been running since, so the pump holds less than this count."
           />

@@ -8,7 +8,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
 import { STATUS_APPEARANCES } from '../../../components/statusAppearance';
-import { UNKNOWN_COUNT_DETAILS } from '../../../domain/checklist/insulinChecks';
+import { UNKNOWN_COUNT_DETAILS } from '../../../domain/insulin/describeSufficiency';
 import { getDoseStatus, type KnownInsulinCount } from '../../../domain/insulin/insulinCount';
 import { getInsulinSufficiency } from '../../../domain/insulin/insulinSufficiency';
 import { formatInsulinUnits } from '../../../domain/insulin/insulinUnits';
