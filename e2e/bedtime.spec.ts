@@ -10,7 +10,7 @@ test('a carer goes from a fresh install through a night with a predicted low', a
 }) => {
   const insulinCard = page.getByRole('group', { name: /^Insulin for tonight/ });
   const amountField = page.getByRole('textbox', { name: 'Amount' });
-  const openTab = (name: string) => page.getByRole('link', { name }).click();
+  const openTab = (name: string) => page.getByRole('tab', { name }).click();
   const getToneVolume = async () => (await phone.getState()).toneVolume;
   const getBrightness = async () => (await phone.getState()).brightness;
 

@@ -9,7 +9,7 @@ export async function selectChoice(name: string): Promise<void> {
 }
 
 export async function openTab(label: string): Promise<void> {
-  fireEvent.press(screen.getByRole('link', { name: new RegExp(`^${label}`) }));
+  fireEvent.press(screen.getByLabelText(label));
   await advanceTime(0);
 }
 
