@@ -2,11 +2,27 @@ import { formatDayAndTime, formatMinuteOfDay, getLocalMinuteOfDay } from './loca
 
 const parseLocalTime = (text: string) => new Date(text).getTime();
 
+afterEach(() => jest.restoreAllMocks());
+
 test.each([
   ['2027-01-11T00:05', 5],
   ['2027-07-11T22:30', 1350],
 ])('returns the local minute of day for %s', (time, expected) => {
   expect(getLocalMinuteOfDay(parseLocalTime(time))).toBe(expected);
+});
+
+test.each([
+  ['22.30', 1350],
+  ['24:05', 5],
+  ['10:30\u202fpm', 1350],
+  ['12:05 AM', 5],
+  ['12:05 p.m.', 725],
+])('returns the minute of day when Intl formats the time as "%s"', (text, expected) => {
+  jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockReturnValueOnce({ format: () => text } as Intl.DateTimeFormat);
+
+  expect(getLocalMinuteOfDay(0)).toBe(expected);
 });
 
 test.each([

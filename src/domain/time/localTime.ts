@@ -3,6 +3,16 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 const MAX_WEEKDAY_DISTANCE_DAYS = 6;
 
 /**
+ * Parses "21:05", "21.05", "24:05" or "9:05 pm". Hermes formats with the platform's own Intl, which
+ * may follow the phone's clock format instead of the requested `hourCycle`.
+ */
+function parseMinuteOfDay(text: string): number {
+  const [hours = 0, minutes = 0] = text.match(/\d+/g)?.map(Number) ?? [];
+  if (/p\.?m/i.test(text)) return ((hours % 12) + 12) * 60 + minutes;
+  return (hours % (/a\.?m/i.test(text) ? 12 : 24)) * 60 + minutes;
+}
+
+/**
  * Returns the local time of day as minutes after midnight.
  * Uses a new Intl formatter on each call because Hermes caches Date's time-zone offset until restart.
  */
@@ -12,8 +22,7 @@ export function getLocalMinuteOfDay(at: number): number {
     minute: '2-digit',
     hourCycle: 'h23',
   });
-  const [hours, minutes] = formatter.format(at).split(':');
-  return Number(hours) * 60 + Number(minutes);
+  return parseMinuteOfDay(formatter.format(at));
 }
 
 /** Formats minutes after midnight as "21:05" or "9:05 PM". */
