@@ -1,17 +1,12 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { act } from 'react';
 
 import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
-}
+import { fillField, pressButton } from '../../../dev/testing/screenActions';
 
 async function editSetting(title: string, text: string) {
   await pressButton(new RegExp(`^${title}\\b`));
-  fireEvent.changeText(screen.getByLabelText(`${title} value`), text);
+  await fillField(`${title} value`, text);
   await pressButton('Save');
 }
 
@@ -43,6 +38,31 @@ test('keeps the typed value when the save fails', async () => {
 
   expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('220')).toBeOnTheScreen();
+});
+
+describe('closing an editor with a typed value', () => {
+  async function closeDirtyEditor() {
+    await renderSettings();
+    await pressButton(/^High/);
+    await fillField('High value', '220');
+    await pressButton('Close');
+  }
+
+  test('keeps the value after "Keep editing"', async () => {
+    await closeDirtyEditor();
+
+    await pressButton('Keep editing');
+
+    expect(screen.getByDisplayValue('220')).toBeOnTheScreen();
+  });
+
+  test('discards the value after "Leave"', async () => {
+    await closeDirtyEditor();
+
+    await pressButton('Leave');
+
+    expect(screen.getByText('250 mg/dL')).toBeOnTheScreen();
+  });
 });
 
 test('displays the thresholds in the selected unit', async () => {

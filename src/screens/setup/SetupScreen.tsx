@@ -7,7 +7,7 @@ import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { DiscardSheet } from '../../components/DiscardSheet';
 import { Field } from '../../components/Field';
 import { Screen } from '../../components/Screen';
-import { GLUCOSE_UNIT_LABELS } from '../../domain/glucose/units';
+import { GLUCOSE_UNIT_CHOICES } from '../../domain/glucose/units';
 import type { PersonInput } from '../../domain/settings/personInput';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useFormExit } from '../../hooks/useFormExit';
@@ -19,11 +19,6 @@ import { StepHeader } from './components/StepHeader';
 import { useFinishSetup } from './hooks/useFinishSetup';
 import { usePersonForm } from './hooks/usePersonForm';
 import { useSourceForm } from './hooks/useSourceForm';
-
-const UNIT_CHOICES = (['mgdl', 'mmol'] as const).map((value) => ({
-  value,
-  label: GLUCOSE_UNIT_LABELS[value],
-}));
 
 /** Both forms live here, so moving between the steps keeps their input. */
 function SetupSteps(): ReactElement {
@@ -70,7 +65,7 @@ function SetupSteps(): ReactElement {
       <Field label="Unit">
         <ChoiceGroup
           accessibilityLabel="Unit"
-          choices={UNIT_CHOICES}
+          choices={GLUCOSE_UNIT_CHOICES}
           value={unit}
           onChange={setUnit}
         />

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Keyboard } from 'react-native';
 
 import { createReadingSeries } from '../../../dev/testing/readingSeries';
 import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
@@ -92,4 +93,14 @@ describe('Person and pump', () => {
     expect(app.getPathname()).toBe('/');
     expect(app.runtime.stores.settings.getState().profile.personName).toBe('Maya');
   });
+});
+
+test('dismisses the keyboard when a sheet opens over a form', async () => {
+  await renderApp({ initialUrl: '/person' });
+  await fillField('Their name', 'Leo');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await pressButton('Back');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });

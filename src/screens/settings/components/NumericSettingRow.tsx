@@ -39,7 +39,10 @@ function NumericSettingForm({ settingKey, onSaved }: NumericSettingFormProps): R
   );
 
   return (
-    <SheetBody footer={<SaveButton status={status} onPress={() => void submitForm()} />}>
+    <SheetBody
+      isDirty={fieldState.isDirty}
+      footer={<SaveButton status={status} onPress={() => void submitForm()} />}
+    >
       <AppText color="textSecondary">{explanation}</AppText>
       <NumberField
         label={`${title} value`}

@@ -47,6 +47,9 @@ function QuietHoursForm({ onSaved }: { onSaved: () => void }): ReactElement {
   const [endMinute, setEndMinute] = useState(initialSettings.quietEndMinuteOfDay);
   const { status, runSave } = useSaveAction();
   const isEmptyRange = startMinute === endMinute;
+  const isDirty =
+    startMinute !== initialSettings.quietStartMinuteOfDay ||
+    endMinute !== initialSettings.quietEndMinuteOfDay;
 
   function saveRange(quietStartMinuteOfDay: number, quietEndMinuteOfDay: number): void {
     void runSave(() => saveSettings({ quietStartMinuteOfDay, quietEndMinuteOfDay }).then(onSaved));
@@ -58,6 +61,7 @@ function QuietHoursForm({ onSaved }: { onSaved: () => void }): ReactElement {
 
   return (
     <SheetBody
+      isDirty={isDirty}
       footer={
         <>
           <SaveButton status={status} onPress={submitForm} />
