@@ -15,6 +15,7 @@ afterEach(() => server.close());
 function controlFeed(feedId, control) {
   return fetch(getFeedControlUrl(server.url, feedId), {
     method: 'PUT',
+    headers: { 'content-type': 'application/json' },
     body: JSON.stringify(control),
   });
 }

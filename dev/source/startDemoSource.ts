@@ -1,24 +1,16 @@
 import { createHash } from 'node:crypto';
-import { once } from 'node:events';
-import { createServer, type IncomingMessage } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import { json } from 'node:stream/consumers';
 
+import cors from '@fastify/cors';
+import Fastify, { type FastifyReply, type FastifyRequest } from 'fastify';
 import * as z from 'zod';
 
 import type { GlucoseSource } from '../../src/domain/glucose/source';
 import { DEMO_FEED_ID, DEMO_SOURCE_TOKEN } from './demoCredentials';
 import { generateScenarioRows, type Scenario, SCENARIOS } from './scenarios';
 
-const CORS_HEADERS = {
-  'Access-Control-Allow-Origin': '*',
-  'Access-Control-Allow-Methods': 'GET, PUT',
-  'Access-Control-Allow-Headers': 'api-secret, authorization, cache-control, content-type',
-};
+const NIGHTSCOUT_PATH = '/api/v1/entries/sgv.json';
 const NIGHTSCOUT_SECRET = createHash('sha1').update(DEMO_SOURCE_TOKEN).digest('hex');
 const HOME_PAGE = '<!DOCTYPE html><html lang="en"><title>Demo glucose source</title></html>';
-/** A path without the /feeds/:feedId prefix belongs to the demo feed. */
-const PATH_PATTERN = /^(?:\/feeds\/(?<feedId>[\w-]+))?(?<resource>[^?]*)/;
 
 const controlSchema = z.strictObject({
   scenario: z.enum(SCENARIOS).optional(),
@@ -32,10 +24,8 @@ interface Feed {
   clockOffsetMs: number;
 }
 
-interface Reply {
-  status: number;
-  /** A string is sent as HTML and an object as JSON. */
-  body?: string | object;
+interface FeedRoute {
+  Params: { feedId: string };
 }
 
 interface DemoSource {
@@ -44,31 +34,32 @@ interface DemoSource {
   close: () => Promise<void>;
 }
 
-function isAuthorized({ headers }: IncomingMessage, kind: GlucoseSource['kind']): boolean {
+function isAuthorized({ headers }: FastifyRequest, kind: GlucoseSource['kind']): boolean {
   return kind === 'nightscout'
     ? headers['api-secret'] === NIGHTSCOUT_SECRET && !headers.authorization
     : headers.authorization === `Bearer ${DEMO_SOURCE_TOKEN}`;
 }
 
-function getReadings(request: IncomingMessage, feed: Feed, kind: GlucoseSource['kind']): Reply {
-  if (feed.scenario === 'outage') return { status: 503, body: { error: 'Service unavailable' } };
-  if (feed.scenario === 'tokenRefused' || !isAuthorized(request, kind)) {
-    return { status: 401, body: { error: 'Unauthorized' } };
+function sendReadings(reply: FastifyReply, feed: Feed, kind: GlucoseSource['kind']): FastifyReply {
+  if (feed.scenario === 'outage') return reply.code(503).send({ error: 'Service unavailable' });
+  if (feed.scenario === 'tokenRefused' || !isAuthorized(reply.request, kind)) {
+    return reply.code(401).send({ error: 'Unauthorized' });
   }
-  if (feed.scenario === 'wrongFormat') return { status: 200, body: { status: 'ok' } };
+  if (feed.scenario === 'wrongFormat') return reply.send({ status: 'ok' });
 
   const rows = generateScenarioRows({ ...feed, now: Date.now() + feed.clockOffsetMs });
-  const body = rows.map(({ at, mgdl, trend }) =>
-    kind === 'nightscout'
-      ? { type: 'sgv', date: at, sgv: mgdl, direction: trend }
-      : { at: new Date(at).toISOString(), mgdl, trend },
+  return reply.send(
+    rows.map(({ at, mgdl, trend }) =>
+      kind === 'nightscout'
+        ? { type: 'sgv', date: at, sgv: mgdl, direction: trend }
+        : { at: new Date(at).toISOString(), mgdl, trend },
+    ),
   );
-  return { status: 200, body };
 }
 
-async function updateFeed(request: IncomingMessage, feed: Feed): Promise<Reply> {
-  const control = controlSchema.safeParse(await json(request).catch(() => null));
-  if (!control.success) return { status: 400, body: { error: z.prettifyError(control.error) } };
+function updateFeed(reply: FastifyReply, feed: Feed): FastifyReply {
+  const control = controlSchema.safeParse(reply.request.body);
+  if (!control.success) return reply.code(400).send({ error: z.prettifyError(control.error) });
 
   const { scenario, clockOffsetMs = feed.clockOffsetMs } = control.data;
   feed.clockOffsetMs = clockOffsetMs;
@@ -76,52 +67,39 @@ async function updateFeed(request: IncomingMessage, feed: Feed): Promise<Reply> 
     feed.scenario = scenario;
     feed.scenarioStartedAt = Date.now() + clockOffsetMs;
   }
-  return { status: 200, body: feed };
-}
-
-async function routeRequest(request: IncomingMessage, feeds: Map<string, Feed>): Promise<Reply> {
-  if (request.method === 'OPTIONS') return { status: 204 };
-  const { feedId = DEMO_FEED_ID, resource = '' } =
-    PATH_PATTERN.exec(request.url ?? '')?.groups ?? {};
-  const feed = feeds.get(feedId) ?? {
-    scenario: 'steady',
-    scenarioStartedAt: Date.now(),
-    clockOffsetMs: 0,
-  };
-  feeds.set(feedId, feed);
-
-  switch (`${request.method ?? ''} ${resource}`) {
-    case 'GET /':
-      return { status: 200, body: HOME_PAGE };
-    case 'GET /readings':
-      return getReadings(request, feed, 'standard');
-    case 'GET /api/v1/entries/sgv.json':
-      return getReadings(request, feed, 'nightscout');
-    case 'PUT /control':
-      return updateFeed(request, feed);
-    default:
-      return { status: 404, body: { error: 'Not found' } };
-  }
+  return reply.send(feed);
 }
 
 /** Serves independent feeds on loopback. A feed is created on first use. Port 0 picks a free port. */
 export async function startDemoSource({ port }: { port: number }): Promise<DemoSource> {
   const feeds = new Map<string, Feed>();
-  const server = createServer((request, response) => {
-    void routeRequest(request, feeds).then(({ status, body }) => {
-      const isHtml = typeof body === 'string';
-      const contentType = isHtml ? 'text/html' : 'application/json';
-      response.writeHead(status, { ...CORS_HEADERS, 'Content-Type': contentType });
-      response.end(isHtml ? body : JSON.stringify(body));
-    });
-  });
-  await once(server.listen(port, '127.0.0.1'), 'listening');
 
-  return {
-    url: `http://localhost:${(server.address() as AddressInfo).port}`,
-    async close() {
-      server.close().closeAllConnections();
-      await once(server, 'close');
-    },
-  };
+  function getFeed(feedId: string): Feed {
+    const feed = feeds.get(feedId) ?? {
+      scenario: 'steady',
+      scenarioStartedAt: Date.now(),
+      clockOffsetMs: 0,
+    };
+    feeds.set(feedId, feed);
+    return feed;
+  }
+
+  const server = Fastify({ forceCloseConnections: true });
+  await server.register(cors, { methods: ['GET', 'PUT'] });
+  server.get('/', (_request, reply) => reply.type('text/html').send(HOME_PAGE));
+  server.get(NIGHTSCOUT_PATH, (_request, reply) =>
+    sendReadings(reply, getFeed(DEMO_FEED_ID), 'nightscout'),
+  );
+  server.get<FeedRoute>(`/feeds/:feedId${NIGHTSCOUT_PATH}`, ({ params }, reply) =>
+    sendReadings(reply, getFeed(params.feedId), 'nightscout'),
+  );
+  server.get<FeedRoute>('/feeds/:feedId/readings', ({ params }, reply) =>
+    sendReadings(reply, getFeed(params.feedId), 'standard'),
+  );
+  server.put<FeedRoute>('/feeds/:feedId/control', ({ params }, reply) =>
+    updateFeed(reply, getFeed(params.feedId)),
+  );
+
+  const address = new URL(await server.listen({ host: '127.0.0.1', port }));
+  return { url: `http://localhost:${address.port}`, close: () => server.close() };
 }
