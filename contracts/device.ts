@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { householdCodeSchema, idSchema } from './household';
 
-export const MAX_LABEL_LENGTH = 40;
+const MAX_LABEL_LENGTH = 40;
 
 /** Control characters and unpaired surrogates. PostgreSQL cannot store NUL or the latter. */
 const UNPRINTABLE_PATTERN = /[\p{Cc}\p{Cs}]/u;

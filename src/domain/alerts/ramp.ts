@@ -14,9 +14,9 @@ export const rampSchema = z.object({
 export type Ramp = z.infer<typeof rampSchema>;
 
 /** `ramping` is light only, `sounding` is the rising tone, `fullVolume` is the tone at 100 %. */
-export type RampStage = 'ramping' | 'sounding' | 'fullVolume';
+type RampStage = 'ramping' | 'sounding' | 'fullVolume';
 
-export interface RampStatus {
+interface RampStatus {
   stage: RampStage;
   /** 0 while `ramping`, then 0.1..1. */
   volume: number;
