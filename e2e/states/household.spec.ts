@@ -1,7 +1,12 @@
 import { expect } from '@playwright/test';
 
 import { MINUTE_MS } from '../../src/domain/time/durations';
-import { captureState, LONG_PERSON_NAME, switchToSmallPhone } from '../support/captureState';
+import {
+  captureState,
+  LONG_PERSON_NAME,
+  switchToLargeText,
+  switchToSmallPhone,
+} from '../support/captureState';
 import { test } from '../support/fixtures';
 import {
   createHousehold,
@@ -101,4 +106,28 @@ test('small phone with a long name', async ({ phone, page }) => {
   await joinSecondPhone(page, await createHousehold(phone, LONG_PERSON_NAME));
   await expect(page.getByText('2 phones')).toBeVisible();
   await captureState(phone, 'household-small-members');
+});
+
+test('large text', async ({ phone, page }) => {
+  await phone.launch({ path: '/household' });
+  await joinSecondPhone(page, await createHousehold(phone, 'Alex’s phone'));
+  await switchToLargeText(phone);
+  await expect(page.getByText('2 phones')).toBeVisible();
+  await captureState(phone, 'household-large-text');
+});
+
+test('renaming above the keyboard of a small phone, and discarding', async ({ phone, page }) => {
+  await phone.launch({ path: '/household' });
+  await createHousehold(phone, 'Alex’s phone');
+  await phone.pressButton(/^Alex’s phone/);
+  await switchToSmallPhone(phone);
+  await page.setViewportSize({ width: 320, height: 315 });
+  await page.getByLabel('Name this phone').fill('');
+  await phone.pressButton('Save');
+  await expect(page.getByText('Enter a name for this phone.')).toBeInViewport({ ratio: 1 });
+  await captureState(phone, 'household-rename-keyboard');
+
+  await phone.pressButton('Close');
+  await expect(page.getByText('Leave without saving?')).toBeVisible();
+  await captureState(phone, 'household-discard');
 });

@@ -17,7 +17,7 @@ export function useFormExit(isDirty: boolean, onExit: () => void = navigateBack)
 
   useEffect(() => {
     navigation.setOptions({ gestureEnabled: !isDirty });
-    // The route can outlive the form, as it does when the form is in a sheet.
+    // The route can outlive the form, as Household does after a join.
     return () => navigation.setOptions({ gestureEnabled: true });
   }, [navigation, isDirty]);
   useBackButton(() => setIsOpen(true), isDirty);

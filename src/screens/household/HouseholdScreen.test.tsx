@@ -3,12 +3,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeHouseholdBackend } from '../../../dev/fakes/fakeHouseholdClient';
 import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
 import { renderHouseholdApp } from '../../../dev/testing/renderHouseholdApp';
-import { pressButton } from '../../../dev/testing/screenActions';
+import { fillField, pressButton } from '../../../dev/testing/screenActions';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time/durations';
 
 async function submitJoinForm(code: string, label = 'Alex’s phone') {
-  fireEvent.changeText(screen.getByLabelText('Invite code'), code);
-  fireEvent.changeText(screen.getByLabelText('Name this phone'), label);
+  await fillField('Invite code', code);
+  await fillField('Name this phone', label);
   await pressButton('Join household');
 }
 
@@ -27,9 +27,26 @@ describe('primary carer without a household', () => {
   test('shows the invite code after creating one', async () => {
     await renderHouseholdApp();
     await pressButton('Create a household');
-    fireEvent.changeText(screen.getByLabelText('Name this phone'), 'Alex’s phone');
+    await fillField('Name this phone', 'Alex’s phone');
     await pressButton('Create household');
     expect(screen.getByLabelText('Invite code K 7 M 4 R X')).toBeOnTheScreen();
+  });
+
+  test('is asked before a typed name is discarded', async () => {
+    await renderHouseholdApp();
+    await pressButton('Create a household');
+    await fillField('Name this phone', 'Alex');
+    await pressButton('Close');
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+  });
+
+  test('returns to the choice after discarding a typed code', async () => {
+    await renderHouseholdApp();
+    await pressButton('Join with a code');
+    await fillField('Invite code', 'K7M');
+    await pressButton('Back');
+    await pressButton('Leave');
+    expect(screen.getByRole('button', { name: 'Create a household' })).toBeOnTheScreen();
   });
 
   test('joins with a code typed in lower case with spaces and a hyphen', async () => {
@@ -79,10 +96,9 @@ describe('second carer from Welcome', () => {
 
   test('is asked before typed text is discarded', async () => {
     await renderHouseholdApp({ role: null });
-    fireEvent.changeText(screen.getByLabelText('Invite code'), 'K7M');
-    await advanceTime(0);
+    await fillField('Invite code', 'K7M');
     await pressButton('Back');
-    expect(screen.getByText('Go back without joining?')).toBeOnTheScreen();
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
   });
 
   test('sees a failed save', async () => {
@@ -95,8 +111,8 @@ describe('second carer from Welcome', () => {
   test('sends one request for a double tap', async () => {
     const { backend } = await renderHouseholdApp({ role: null });
     backend.setFault('hang');
-    fireEvent.changeText(screen.getByLabelText('Invite code'), 'K7M4RX');
-    fireEvent.changeText(screen.getByLabelText('Name this phone'), 'Alex’s phone');
+    await fillField('Invite code', 'K7M4RX');
+    await fillField('Name this phone', 'Alex’s phone');
     fireEvent.press(screen.getByRole('button', { name: 'Join household' }));
     await pressButton('Join household');
     expect(backend.calls).toEqual(['joinHousehold']);
@@ -136,9 +152,18 @@ describe('member', () => {
   test('renames this phone', async () => {
     const { backend } = await renderHouseholdApp({ isMember: true });
     await pressButton(/^Alex’s phone/);
-    fireEvent.changeText(screen.getByLabelText('Name this phone'), ' Bedside  phone ');
+    await fillField('Name this phone', ' Bedside  phone ');
     await pressButton('Save');
     expect(backend.getLabels()).toEqual(['Bedside phone']);
+  });
+
+  test('keeps a typed name after declining to discard it', async () => {
+    await renderHouseholdApp({ isMember: true });
+    await pressButton(/^Alex’s phone/);
+    await fillField('Name this phone', 'Bedside');
+    await pressButton('Close');
+    await pressButton('Keep editing');
+    expect(screen.getByLabelText('Name this phone')).toHaveDisplayValue('Bedside');
   });
 
   test('removes another phone', async () => {

@@ -1,15 +1,16 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Controller, useController } from 'react-hook-form';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { DiscardSheet } from '../../../components/DiscardSheet';
 import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { TextField } from '../../../components/TextField';
 import { useBackButton } from '../../../hooks/useBackButton';
+import { useFormExit } from '../../../hooks/useFormExit';
 import { useJoinForm } from '../hooks/useJoinForm';
 import { FailureNotice } from './FailureNotice';
 import { LabelField } from './LabelField';
@@ -21,8 +22,7 @@ const CODE_INPUT_STYLE = { textAlign: 'center', letterSpacing: 8, minHeight: 68 
 export function JoinView({ onBack }: { onBack: () => void }): ReactElement {
   const { control, isDirty, isPending, failure, focusLabel, submitForm } = useJoinForm();
   const labelController = useController({ control, name: 'label' });
-  const [isConfirmingExit, setIsConfirmingExit] = useState(false);
-  const requestExit = (): void => (isDirty ? setIsConfirmingExit(true) : onBack());
+  const { requestExit, discardSheetProps } = useFormExit(isDirty, onBack);
   useBackButton(requestExit);
 
   return (
@@ -72,18 +72,7 @@ export function JoinView({ onBack }: { onBack: () => void }): ReactElement {
         />
         <PrivacyRow />
       </Card>
-      <ConfirmSheet
-        isOpen={isConfirmingExit}
-        title="Go back without joining?"
-        message="What you entered here will be lost."
-        confirmLabel="Go back"
-        cancelLabel="Keep editing"
-        onConfirm={() => {
-          setIsConfirmingExit(false);
-          onBack();
-        }}
-        onClose={() => setIsConfirmingExit(false)}
-      />
+      <DiscardSheet {...discardSheetProps} />
     </Screen>
   );
 }

@@ -30,19 +30,18 @@ export function LabelForm({
 }: LabelFormProps): ReactElement {
   const deviceLabel = useHousehold((state) => state.deviceLabel);
   const { isPending, failure, runAction } = useHouseholdAction();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(labelFormSchema),
     defaultValues: { label: deviceLabel },
   });
   const labelController = useController({ control, name: 'label' });
 
   const submitForm = (): void =>
-    void handleSubmit(async ({ label }) => {
-      if (await runAction(() => saveLabel(label))) onSaved();
-    })();
+    void handleSubmit(({ label }) => runAction(() => saveLabel(label), onSaved))();
 
   return (
     <SheetBody
+      isDirty={formState.isDirty}
       footer={
         <Button
           label={isPending ? pendingLabel : submitLabel}

@@ -30,9 +30,11 @@ export function MemberDetails({ member, now, onClose }: MemberDetailsProps): Rea
   const { householdSync } = useRuntime();
   const { isPending, failure, runAction } = useHouseholdAction();
 
-  async function removeMember(): Promise<void> {
-    const isRemoved = await runAction(() => householdSync.removeMember(member.memberId));
-    if (isRemoved) showToast(`Removed ${member.label}`);
+  function removeMember(): Promise<void> {
+    return runAction(
+      () => householdSync.removeMember(member.memberId),
+      () => showToast(`Removed ${member.label}`),
+    );
   }
 
   return (

@@ -1,5 +1,6 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
+import { useSaveAction } from '../../../hooks/useSaveAction';
 import type { HouseholdFailure, HouseholdResult } from '../../../services/householdClient';
 
 export type ActionFailure = HouseholdFailure | 'saveFailed';
@@ -7,33 +8,30 @@ export type ActionFailure = HouseholdFailure | 'saveFailed';
 interface HouseholdAction {
   isPending: boolean;
   failure: ActionFailure | null;
-  /** Resolves to true on success. A rejection becomes `saveFailed`. Ignored while one is pending. */
-  runAction: (action: () => Promise<HouseholdResult>) => Promise<boolean>;
+  /** A rejection of `action` or `onSuccess` becomes the failure `saveFailed`. */
+  runAction: (
+    action: () => Promise<HouseholdResult>,
+    onSuccess: () => void | Promise<void>,
+  ) => Promise<void>;
 }
 
+/** Extends useSaveAction with the reason for which the backend refused the request. */
 export function useHouseholdAction(): HouseholdAction {
-  const [isPending, setIsPending] = useState(false);
-  const [failure, setFailure] = useState<ActionFailure | null>(null);
-  // The second press of a double tap can arrive before `isPending` has rendered.
-  const isPendingRef = useRef(false);
+  const { status, runSave } = useSaveAction();
+  const [failure, setFailure] = useState<ActionFailure>('saveFailed');
 
-  async function runAction(action: () => Promise<HouseholdResult>): Promise<boolean> {
-    if (isPendingRef.current) return false;
-    isPendingRef.current = true;
-    setIsPending(true);
-    setFailure(null);
-    try {
-      const result = await action();
-      if (!result.ok) setFailure(result.failure);
-      return result.ok;
-    } catch {
+  const runAction: HouseholdAction['runAction'] = (action, onSuccess) =>
+    runSave(async () => {
       setFailure('saveFailed');
-      return false;
-    } finally {
-      isPendingRef.current = false;
-      setIsPending(false);
-    }
-  }
+      const result = await action();
+      if (result.ok) return onSuccess();
+      setFailure(result.failure);
+      throw new Error(`household request failed: ${result.failure}`);
+    });
 
-  return { isPending, failure, runAction };
+  return {
+    isPending: status === 'saving',
+    failure: status === 'failed' ? failure : null,
+    runAction,
+  };
 }

@@ -5,7 +5,6 @@ import { Keyboard } from 'react-native';
 import * as z from 'zod';
 
 import { useRuntime } from '../../../hooks/useRuntime';
-import type { HouseholdResult } from '../../../services/householdClient';
 import { useHouseholdAction, type ActionFailure } from './useHouseholdAction';
 
 const joinFormSchema = z.object({ code: householdCodeSchema, label: labelSchema });
@@ -30,17 +29,16 @@ export function useJoinForm(): JoinForm {
     defaultValues: { code: membership?.code ?? '', label: deviceLabel },
   });
 
-  async function joinHousehold({ code, label }: JoinValues): Promise<HouseholdResult> {
-    // On a small phone the keyboard and a failure notice together would cover the fields.
-    Keyboard.dismiss();
-    const result = await householdSync.joinHousehold(code, label);
+  async function saveSecondCarerProfile(): Promise<void> {
     const { profile, saveProfile } = stores.settings.getState();
-    if (result.ok && profile === null) await saveProfile({ role: 'second' });
-    return result;
+    if (profile === null) await saveProfile({ role: 'second' });
   }
 
-  const submitForm = (): void =>
-    void handleSubmit((values) => runAction(() => joinHousehold(values)))();
+  function joinHousehold({ code, label }: JoinValues): Promise<void> {
+    // On a small phone the keyboard and a failure notice together would cover the fields.
+    Keyboard.dismiss();
+    return runAction(() => householdSync.joinHousehold(code, label), saveSecondCarerProfile);
+  }
 
   return {
     control,
@@ -48,6 +46,6 @@ export function useJoinForm(): JoinForm {
     isPending,
     failure,
     focusLabel: () => setFocus('label'),
-    submitForm,
+    submitForm: () => void handleSubmit(joinHousehold)(),
   };
 }
