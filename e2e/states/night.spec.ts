@@ -3,7 +3,12 @@ import { expect } from '@playwright/test';
 import type { FamilyOptions } from '../../dev/demo/seedFamily';
 import type { Preview } from '../../dev/preview/startPreview';
 import { MINUTE_MS } from '../../src/domain/time/durations';
-import { captureState, LONG_PERSON_NAME, switchToSmallPhone } from '../support/captureState';
+import {
+  captureState,
+  LONG_PERSON_NAME,
+  switchToLargeText,
+  switchToSmallPhone,
+} from '../support/captureState';
 import { test } from '../support/fixtures';
 import type { PreviewPhone } from '../support/PreviewPhone';
 import { serveReadings } from '../support/serveReadings';
@@ -87,7 +92,7 @@ test('offline, token refused, gap and unplugged', async ({ phone }) => {
   await captureWithText(phone, 'This phone is unplugged', 'unplugged-and-not-saved');
 });
 
-test('snoozed and smart snooze', async ({ phone }) => {
+test('snoozed, smart snooze and large text', async ({ phone }) => {
   await phone.launch({
     family: { treatments: [{ type: 'fastCarbs', amount: 15, unit: 'g', ageMin: 14 }] },
   });
@@ -102,6 +107,9 @@ test('snoozed and smart snooze', async ({ phone }) => {
   });
   await startCheckedNight(phone);
   await captureWithText(phone, /^Smart snooze/, 'smart-snooze');
+
+  await switchToLargeText(phone);
+  await captureWithText(phone, /^Smart snooze/, 'large-text');
 });
 
 test('mmol/L, a long name and a small phone', async ({ phone }) => {

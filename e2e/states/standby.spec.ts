@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { MINUTE_MS } from '../../src/domain/time/durations';
-import { captureState, switchToSmallPhone } from '../support/captureState';
+import { captureState, switchToLargeText, switchToSmallPhone } from '../support/captureState';
 import { test } from '../support/fixtures';
 import {
   failBackend,
@@ -19,7 +19,7 @@ test.beforeEach(async ({ phone, page }) => {
   await expect(page.getByText('This phone rings if you’re needed')).toBeVisible();
 });
 
-test('watching, nobody watching and end confirmation', async ({ phone, page }) => {
+test('watching, end confirmation, nobody watching and large text', async ({ phone, page }) => {
   await captureState(phone, 'standby-watching');
 
   await phone.pressButton('End standby');
@@ -30,6 +30,11 @@ test('watching, nobody watching and end confirmation', async ({ phone, page }) =
   await updateSecondPhone(page, { monitoringState: 'off' });
   await expect(page.getByText('No phone is watching')).toBeVisible();
   await captureState(phone, 'standby-nobody-watching');
+
+  await updateSecondPhone(page, { monitoringState: 'monitoring' });
+  await switchToLargeText(phone);
+  await expect(page.getByText('Sam’s phone is watching')).toBeVisible();
+  await captureState(phone, 'standby-large-text');
 });
 
 test('warnings', async ({ phone, page, addresses }) => {

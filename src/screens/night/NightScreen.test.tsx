@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { createReading } from '../../../dev/testing/factories';
@@ -159,7 +159,7 @@ describe('ending the night', () => {
   test('warns in the confirmation that a snoozed alert has not cleared', async () => {
     await renderNight({ valuesMgdl: [65] });
     await pressButton('Snooze 15 min');
-    fireEvent.press(screen.getByRole('button', { name: 'End night' }));
+    await pressButton('End night');
     expect(screen.getByText(/^The Low alert hasn’t cleared/)).toBeOnTheScreen();
   });
 

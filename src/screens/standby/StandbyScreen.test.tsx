@@ -1,8 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { BackHandler } from 'react-native';
 
 import { advanceTime } from '../../../dev/testing/renderApp';
 import { renderHouseholdApp } from '../../../dev/testing/renderHouseholdApp';
+import { pressAndroidBackButton } from '../../../dev/testing/renderNight';
 import { pressButton } from '../../../dev/testing/screenActions';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time/durations';
 
@@ -85,6 +87,14 @@ test.each([
   await pressButton('End standby');
   await pressButton(answer);
   expect(backend.reports.at(-1)?.monitoringState).toBe(expectedState);
+});
+
+test('the back button neither leaves Standby nor closes the app', async () => {
+  const exitApp = jest.spyOn(BackHandler, 'exitApp');
+  const { getPathname } = await renderStandby();
+  await pressAndroidBackButton();
+  expect(getPathname()).toBe('/standby');
+  expect(exitApp).not.toHaveBeenCalled();
 });
 
 test('ends when this phone leaves the household', async () => {
