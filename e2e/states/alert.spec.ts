@@ -2,7 +2,12 @@ import { expect } from '@playwright/test';
 
 import type { Preview } from '../../dev/preview/startPreview';
 import { MINUTE_MS, SECOND_MS } from '../../src/domain/time/durations';
-import { captureState, LONG_PERSON_NAME, switchToSmallPhone } from '../support/captureState';
+import {
+  captureState,
+  LONG_PERSON_NAME,
+  switchToLargeText,
+  switchToSmallPhone,
+} from '../support/captureState';
 import { test } from '../support/fixtures';
 import { createHousehold, joinSecondPhone, updateSecondPhone } from '../support/householdSteps';
 import type { PreviewPhone } from '../support/PreviewPhone';
@@ -25,7 +30,7 @@ async function launchWithSecondPhone(phone: PreviewPhone) {
 }
 
 // Reduced motion holds the flash in its lit phase, so the red phase is captured after the flash.
-test('predicted low: ramping, sounding and the snooze lengths', async ({ phone }) => {
+test('predicted low: ramping, sounding, the snooze lengths and large text', async ({ phone }) => {
   await launchWithSecondPhone(phone);
   await serveReadings(phone, [110, 100, 90, 82], { trend: 'FortyFiveDown' });
   await phone.startNight();
@@ -37,6 +42,10 @@ test('predicted low: ramping, sounding and the snooze lengths', async ({ phone }
 
   await phone.pressButton('Snooze for…');
   await captureWithText(phone, '60 min', 'snooze-for');
+
+  await phone.pressButton('Back');
+  await switchToLargeText(phone);
+  await captureWithText(phone, 'Predicted low', 'large-text');
 });
 
 test('low, urgent low, high and stale data', async ({ phone }) => {

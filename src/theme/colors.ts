@@ -114,7 +114,7 @@ const ALERT_COLORS: ThemeColors = {
   failFill: '#2B020566',
   heroStart: '#B61E20',
   heroEnd: '#5E060B',
-  oldReading: '#D9D4D4',
+  oldReading: '#E0DCDC',
 };
 
 /** The lit phase of the alert's flash: warm white, with dark text so that it stays readable. */

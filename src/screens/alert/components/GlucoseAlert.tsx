@@ -27,7 +27,7 @@ export function GlucoseAlert({ alert }: { alert: RingingAlert }): ReactElement {
   const { reason } = alert;
   const defaultSnoozeMin = getDefaultSnoozeMin(reason, { readings, settings });
 
-  function snooze(durationMin: number): void {
+  function snoozeAlert(durationMin: number): void {
     monitor.snoozeAlert(reason, durationMin);
     returnToModeScreen();
   }
@@ -39,13 +39,13 @@ export function GlucoseAlert({ alert }: { alert: RingingAlert }): ReactElement {
           {isChoosingLength && (
             <SnoozeLengths
               lengthsMin={getSnoozeLengthsMin(reason, { readings, settings })}
-              onSelect={snooze}
+              onSelect={snoozeAlert}
             />
           )}
           <AnswerButton
             label={`Snooze ${defaultSnoozeMin} min`}
             icon={AlarmClock}
-            onPress={() => snooze(defaultSnoozeMin)}
+            onPress={() => snoozeAlert(defaultSnoozeMin)}
           />
           <Button
             label={isChoosingLength ? 'Back' : 'Snooze for…'}
