@@ -58,11 +58,11 @@ const DEFAULT_PHONE: Phone = {
   lastSeen: null,
 };
 
-function succeed<Value>(value: Value): HouseholdResult<Value> {
+function createSuccess<Value>(value: Value): HouseholdResult<Value> {
   return { ok: true, value };
 }
 
-function fail(failure: HouseholdFailure): HouseholdResult<never> {
+function createFailure(failure: HouseholdFailure): HouseholdResult<never> {
   return { ok: false, failure };
 }
 
@@ -77,24 +77,24 @@ export function createFakeHouseholdBackend(
   let activeFault: { fault: Fault; methods?: Method[] } | null = null;
   let nextId = 1;
 
-  function respond<Value>(
+  function handleRequest<Value>(
     method: Method,
-    handle: () => HouseholdResult<Value>,
+    getResponse: () => HouseholdResult<Value>,
   ): Promise<HouseholdResult<Value>> {
     calls.push(method);
     if (!activeFault || activeFault.methods?.includes(method) === false) {
-      return Promise.resolve(handle());
+      return Promise.resolve(getResponse());
     }
     const { fault } = activeFault;
-    return fault === 'hang' ? new Promise(() => undefined) : Promise.resolve(fail(fault));
+    return fault === 'hang' ? new Promise(() => undefined) : Promise.resolve(createFailure(fault));
   }
 
-  function respondToMember<Value>(
+  function handleMemberRequest<Value>(
     method: Method,
-    handle: () => Value,
+    getResponse: () => Value,
   ): Promise<HouseholdResult<Value>> {
-    return respond(method, () =>
-      phones.has(CURRENT_MEMBER_ID) ? succeed(handle()) : fail('notMember'),
+    return handleRequest(method, () =>
+      phones.has(CURRENT_MEMBER_ID) ? createSuccess(getResponse()) : createFailure('notMember'),
     );
   }
 
@@ -104,23 +104,25 @@ export function createFakeHouseholdBackend(
   }
 
   const client: HouseholdClient = {
-    createHousehold: () => respond('createHousehold', () => succeed(FAKE_HOUSEHOLD)),
+    createHousehold: () => handleRequest('createHousehold', () => createSuccess(FAKE_HOUSEHOLD)),
     joinHousehold: (_deviceId, code, device) =>
-      respond('joinHousehold', () => {
-        if (normalizeHouseholdCode(code) !== FAKE_HOUSEHOLD.code) return fail('codeNotFound');
-        if (phones.size >= MAX_MEMBER_COUNT) return fail('householdFull');
+      handleRequest('joinHousehold', () => {
+        if (normalizeHouseholdCode(code) !== FAKE_HOUSEHOLD.code)
+          return createFailure('codeNotFound');
+        if (phones.size >= MAX_MEMBER_COUNT) return createFailure('householdFull');
         phones.set(CURRENT_MEMBER_ID, { ...device, monitoringState: 'off', lastSeen: getTime() });
-        return succeed({ ...FAKE_HOUSEHOLD });
+        return createSuccess({ ...FAKE_HOUSEHOLD });
       }),
-    leaveHousehold: () => respondToMember('leaveHousehold', () => removePhone(CURRENT_MEMBER_ID)),
+    leaveHousehold: () =>
+      handleMemberRequest('leaveHousehold', () => removePhone(CURRENT_MEMBER_ID)),
     reportDevice: (_deviceId, report) =>
-      respondToMember('reportDevice', () => {
+      handleMemberRequest('reportDevice', () => {
         reports.push(report);
         phones.set(CURRENT_MEMBER_ID, { ...report, lastSeen: getTime() });
         return null;
       }),
     fetchMembers: () =>
-      respondToMember('fetchMembers', () =>
+      handleMemberRequest('fetchMembers', () =>
         Array.from(phones, ([memberId, phone]) => {
           const lastSeen = phone.lastSeen ?? getTime();
           const lastSeenAgeSec = Math.floor((getTime() - lastSeen) / SECOND_MS);
@@ -129,16 +131,16 @@ export function createFakeHouseholdBackend(
         }),
       ),
     removeMember: (_deviceId, _householdId, memberId) =>
-      respondToMember('removeMember', () => removePhone(memberId)),
+      handleMemberRequest('removeMember', () => removePhone(memberId)),
     sendEscalation: (_deviceId, _householdId, escalationId) =>
-      respondToMember('sendEscalation', () => {
+      handleMemberRequest('sendEscalation', () => {
         if (phones.size === 1) return 'noRecipients';
         if (!escalationIds.includes(escalationId)) escalationIds.push(escalationId);
         return 'sent';
       }),
-    fetchPushes: () => respondToMember('fetchPushes', () => inbox),
+    fetchPushes: () => handleMemberRequest('fetchPushes', () => inbox),
     acknowledgePush: (_deviceId, pushId) =>
-      respondToMember('acknowledgePush', () => {
+      handleMemberRequest('acknowledgePush', () => {
         inbox = inbox.filter((push) => push.id !== pushId);
         return null;
       }),

@@ -69,7 +69,7 @@ export async function startSecondPhone(
     return { label: SECOND_PHONE_LABEL, battery: charging ? 0.76 : 0.41, charging };
   }
 
-  async function synchronize(): Promise<void> {
+  async function syncWithBackend(): Promise<void> {
     const { membership, monitoringState, silentSince } = store.getState();
     if (membership === null || silentSince !== null) return;
     const report = { ...getDetails(), monitoringState, lastSeen: clock.getTime() };
@@ -97,7 +97,7 @@ export async function startSecondPhone(
     return { ok: true, value: members };
   };
 
-  setInterval(() => void synchronize(), SYNC_INTERVAL_MS);
+  setInterval(() => void syncWithBackend(), SYNC_INTERVAL_MS);
 
   return {
     store,
@@ -106,7 +106,7 @@ export async function startSecondPhone(
       const result = await requestMembership(code);
       if (!result.ok) store.setState({ lastOutcome: `Join failed: ${result.failure}` });
       else store.setState({ membership: result.value, silentSince: null, lastOutcome: null });
-      await synchronize();
+      await syncWithBackend();
     },
     leaveHousehold: async () => {
       await client.leaveHousehold(deviceId);
@@ -114,7 +114,7 @@ export async function startSecondPhone(
     },
     setInputs: async (inputs) => {
       store.setState(inputs);
-      await synchronize();
+      await syncWithBackend();
     },
     sendEscalation: async () => {
       const { membership } = store.getState();
@@ -125,7 +125,7 @@ export async function startSecondPhone(
     acknowledgePushes: async () => {
       const { pushes } = store.getState();
       await Promise.all(pushes.map((push) => client.acknowledgePush(deviceId, push.id)));
-      await synchronize();
+      await syncWithBackend();
     },
   };
 }

@@ -66,7 +66,7 @@ describe('a night', () => {
     ]);
   });
 
-  test('releases the phone when it ends during an alarm', async () => {
+  test('resets the device outputs when it ends during an alarm', async () => {
     const { monitor, getPhone } = await launchNight('50@0');
     monitor.endNight();
     await advanceSeconds(0);
@@ -95,7 +95,7 @@ describe.each([
     expect(getPhone().watchdogScheduledAt).toBe(FACTORY_TIME + 2 * MINUTE_MS);
   });
 
-  test('releases the phone when it ends', async () => {
+  test('resets the device outputs when it ends', async () => {
     const { monitor, getPhone } = await launchMonitor();
     startMode(monitor);
     monitor.endNight();
@@ -192,7 +192,7 @@ test('calls onTick every second without a night', async () => {
   expect(onTick).toHaveBeenCalledTimes(3);
 });
 
-test('stop ends the ticks', async () => {
+test('stopTicking ends the ticks', async () => {
   const { monitor, onTick } = await launchMonitor();
   monitor.stopTicking();
   await advanceSeconds(3);

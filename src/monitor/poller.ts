@@ -34,8 +34,9 @@ export function createPoller({ client, settings, onComplete }: PollerDependencie
   async function fetchResponse(): Promise<PollResponse | null> {
     const { source, sourceToken } = settings.getState();
     if (source === null) return null;
-    const call = (): Promise<FetchReadingsResult> => client.fetchReadings(source, sourceToken);
-    const result = await callWithTimeout(call, POLL_TIMEOUT_MS, TIMEOUT_RESULT);
+    const fetchReadings = (): Promise<FetchReadingsResult> =>
+      client.fetchReadings(source, sourceToken);
+    const result = await callWithTimeout(fetchReadings, POLL_TIMEOUT_MS, TIMEOUT_RESULT);
     return { sourceUrl: source.url, result };
   }
 

@@ -49,7 +49,7 @@ describe('a household alert', () => {
     expect(harness.getPhone()).toMatchObject({ brightness: null, toneVolume: null });
   });
 
-  test('yields the screen to a glucose alert', async () => {
+  test('has a lower display priority than a glucose alert', async () => {
     const harness = await launchNight('120@0 65@2');
     receivePush(harness);
     await advanceMinutes(2);

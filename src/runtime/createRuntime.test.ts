@@ -5,7 +5,7 @@ import { advanceSeconds, installFakeTimers, moveClock } from '../../dev/testing/
 import { parseTrace } from '../../dev/testing/parseTrace';
 import { createRuntime } from './createRuntime';
 
-const RESPONSE_DELAY_SEC = 2;
+const RESPONSE_DELAY_MS = 2000;
 
 installFakeTimers();
 
@@ -24,7 +24,7 @@ async function launchMember() {
 function delayResponses(client, method) {
   const sendRequest = client[method];
   client[method] = async (...args) => {
-    await new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_SEC * 1000));
+    await new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS));
     return sendRequest(...args);
   };
 }

@@ -61,7 +61,7 @@ const EMPTY_ENROLLMENT: Enrollment = {
 };
 
 export function createHouseholdStore(storage: VersionedStorage): HouseholdStore {
-  const enqueue = createSerialQueue();
+  const enqueueWrite = createSerialQueue();
 
   /** For changes that must take effect even when storage fails or hangs. */
   function writeInBackground(key: string, value: unknown): void {
@@ -101,7 +101,7 @@ export function createHouseholdStore(storage: VersionedStorage): HouseholdStore 
       },
 
       saveEnrollment: (changes) =>
-        enqueue(async () => {
+        enqueueWrite(async () => {
           await storage.write(ENROLLMENT_KEY, enrollmentSchema.parse({ ...get(), ...changes }));
           set(changes);
           if (changes.membership !== undefined) clearMembers();

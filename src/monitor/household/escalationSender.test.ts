@@ -1,8 +1,8 @@
 import { launchAsMember, launchWithoutHousehold } from '../../../dev/testing/householdSyncHarness';
+import { installFakeTimers } from '../../../dev/testing/monitorHarness';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time/durations';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+installFakeTimers();
 
 async function launchEscalation(fault: 'hang' | 'unavailable' | null = null) {
   const harness = await launchAsMember('monitoring');

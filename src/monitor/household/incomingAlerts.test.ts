@@ -1,8 +1,8 @@
 import { launchAsMember } from '../../../dev/testing/householdSyncHarness';
+import { installFakeTimers } from '../../../dev/testing/monitorHarness';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time/durations';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+installFakeTimers();
 
 async function launchWithPush() {
   const harness = await launchAsMember('standby');

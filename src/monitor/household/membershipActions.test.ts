@@ -1,8 +1,8 @@
 import { launchAsMember, launchWithoutHousehold } from '../../../dev/testing/householdSyncHarness';
+import { installFakeTimers } from '../../../dev/testing/monitorHarness';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time/durations';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+installFakeTimers();
 
 describe('creating and joining', () => {
   test('sends no request before a household is joined', async () => {

@@ -19,8 +19,8 @@ export function createSystemVolumeOutput(service: VolumeService): SystemVolumeOu
   let isBusy = false;
 
   function writeVolume(volume: number): Promise<boolean> {
-    const call = (): Promise<boolean> => attemptCall(() => service.setVolume(volume));
-    return callWithTimeout(call, CALL_TIMEOUT_MS, false);
+    const attemptWrite = (): Promise<boolean> => attemptCall(() => service.setVolume(volume));
+    return callWithTimeout(attemptWrite, CALL_TIMEOUT_MS, false);
   }
 
   /** An unreadable volume could be 0, so it is treated as too low. */
