@@ -65,6 +65,16 @@ describe('the warning bar', () => {
 
     expect(screen.getByLabelText(/^Show note 2 of 2: Not on silent/)).toBeOnTheScreen();
   });
+
+  test('returns to the first warning when another appears', async () => {
+    const { services } = await renderChecklist(TWO_WARNINGS);
+    await pressButton(/^Show note 1 of 2/);
+
+    services.phone.setState({ battery: { level: 0.82, charging: null } });
+    await advanceTime(0);
+
+    expect(screen.getByLabelText(/^Show note 1 of 3: Sensor/)).toBeOnTheScreen();
+  });
 });
 
 describe('live updates', () => {

@@ -8,7 +8,11 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
-import { countRows, findBlockingRow } from '../../../domain/checklist/checklistSummary';
+import {
+  countRows,
+  findBlockingRow,
+  listWarningRows,
+} from '../../../domain/checklist/checklistSummary';
 import type { CheckRow } from '../../../domain/checklist/checkRow';
 import { useMonitorMode } from '../../../hooks/useMonitorMode';
 import type { Checklist } from '../hooks/useChecklist';
@@ -78,11 +82,17 @@ export function ChecklistFooter({ checklist, onShowRow }: ChecklistFooterProps):
   const isOff = useMonitorMode() === 'off';
   const { role, household } = checklist.input;
   const texts = ROLE_TEXTS[role];
+  const warningRows = listWarningRows(checklist.rows);
 
   return (
     <>
       {findBlockingRow(checklist.rows) === null && (
-        <WarningBar rows={checklist.rows} onShowRow={onShowRow} />
+        // The key returns the bar to the first warning when the set of warnings changes.
+        <WarningBar
+          key={warningRows.map(({ key }) => key).join()}
+          warningRows={warningRows}
+          onShowRow={onShowRow}
+        />
       )}
       {isOff && (
         <View className="-my-0.5 flex-row items-center justify-center gap-1.5">

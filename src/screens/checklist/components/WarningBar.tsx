@@ -4,18 +4,16 @@ import { Pressable, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { STATUS_APPEARANCES } from '../../../components/statusAppearance';
-import { listWarningRows } from '../../../domain/checklist/checklistSummary';
 import type { CheckRow } from '../../../domain/checklist/checkRow';
 
 interface WarningBarProps {
-  rows: readonly CheckRow[];
+  warningRows: readonly CheckRow[];
   onShowRow: (row: CheckRow) => void;
 }
 
 /** Names one warning, whose row may be off screen. A press shows that row and names the next. */
-export function WarningBar({ rows, onShowRow }: WarningBarProps): ReactElement | null {
+export function WarningBar({ warningRows, onShowRow }: WarningBarProps): ReactElement | null {
   const [pressCount, setPressCount] = useState(0);
-  const warningRows = listWarningRows(rows);
   const index = pressCount % warningRows.length;
   const row = warningRows[index];
   if (!row) return null;
