@@ -1,6 +1,11 @@
 import { expect } from '@playwright/test';
 
-import { captureState, LONG_PERSON_NAME, switchToSmallPhone } from '../support/captureState';
+import {
+  captureState,
+  LONG_PERSON_NAME,
+  switchToLargeText,
+  switchToSmallPhone,
+} from '../support/captureState';
 import { test } from '../support/fixtures';
 
 const EDITOR_TITLES = [
@@ -55,13 +60,25 @@ test('mmol/L and an invalid threshold', async ({ phone, page }) => {
   await phone.pressButton('Save');
   await expect(page.getByText('It must stay below Low (3.9).')).toBeVisible();
   await captureState(phone, 'settings-invalid-threshold-small');
+  await phone.pressButton('Close');
+  await expect(page.getByText('Leave without saving?')).toBeVisible();
+  await captureState(phone, 'settings-editor-discard-small');
+});
+
+test('large text', async ({ phone, page }) => {
+  await phone.launch({ path: '/settings' });
+  await switchToLargeText(phone);
+  await captureState(phone, 'settings-large-text');
+  await phone.pressButton(/^Urgent low/);
+  await expect(page.getByRole('button', { name: 'Save' })).toBeInViewport();
+  await captureState(phone, 'settings-editor-large-text');
 });
 
 test('during a night', async ({ phone, page }) => {
   await phone.launch();
   await phone.startNight();
   await phone.pressButton('Checklist');
-  await page.getByRole('link', { name: 'Settings' }).click();
+  await page.getByRole('tab', { name: 'Settings' }).click();
   await expect(page.getByText('70 mg/dL')).toBeVisible();
   await captureState(phone, 'settings-during-night');
 });

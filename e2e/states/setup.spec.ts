@@ -1,7 +1,12 @@
 import { expect } from '@playwright/test';
 
 import { DEMO_SOURCE_TOKEN } from '../../dev/source/demoCredentials';
-import { captureState, LONG_PERSON_NAME, switchToSmallPhone } from '../support/captureState';
+import {
+  captureState,
+  LONG_PERSON_NAME,
+  switchToLargeText,
+  switchToSmallPhone,
+} from '../support/captureState';
 import { test } from '../support/fixtures';
 import type { PreviewPhone } from '../support/PreviewPhone';
 
@@ -99,6 +104,14 @@ test('small phone', async ({ phone, page }) => {
   await captureWithText(phone, 'Connected', 'setup-source-connected-small');
 });
 
+test('large text', async ({ phone }) => {
+  await phone.launch({ family: null });
+  await switchToLargeText(phone);
+  await captureWithText(phone, 'Sleep well.', 'welcome-large-text');
+  await phone.pressButton('Get started');
+  await captureWithText(phone, 'Step 1 of 2', 'setup-details-large-text');
+});
+
 test('person settings', async ({ phone, page }) => {
   await phone.launch({ path: '/person' });
   await captureWithText(phone, 'Person and pump', 'settings-person');
@@ -114,7 +127,7 @@ test('source settings', async ({ phone, page }) => {
 
   await phone.startNight();
   await phone.pressButton('Checklist');
-  await page.getByRole('link', { name: 'Settings' }).click();
+  await page.getByRole('tab', { name: 'Settings' }).click();
   await phone.pressButton(/^Glucose source/);
   await phone.pressButton('Test connection');
   await captureWithText(phone, 'Connected', 'settings-source-during-night');

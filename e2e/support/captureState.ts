@@ -51,12 +51,16 @@ export async function switchToSmallPhone({ page }: PreviewPhone): Promise<void> 
 
 /** Imitates the system's 200 % text size, which the browser build ignores, up to each maxScale. */
 export async function switchToLargeText({ page }: PreviewPhone): Promise<void> {
-  const rules = Object.values(TYPOGRAPHY).map(({ fontSize, lineHeight, maxScale }) => {
-    const scale = Math.min(2, maxScale);
-    return `[style*="font-size: ${fontSize}px"] {
+  const rules = Object.values(TYPOGRAPHY).map(
+    ({ fontSize, lineHeight, maxScale, textTransform }) => {
+      const scale = Math.min(2, maxScale);
+      // Only textTransform tells the label variant from the caption variant.
+      const caseSelector = textTransform ? `[style*="${textTransform}"]` : '';
+      return `[style*="font-size: ${fontSize}px"]${caseSelector} {
       font-size: ${fontSize * scale}px !important;
       line-height: ${lineHeight * scale}px !important;
     }`;
-  });
+    },
+  );
   await page.addStyleTag({ content: rules.join('\n') });
 }
