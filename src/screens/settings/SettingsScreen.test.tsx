@@ -43,7 +43,7 @@ test('keeps the typed value when the save fails', async () => {
 describe('closing an editor with a typed value', () => {
   async function closeDirtyEditor() {
     await renderSettings();
-    await pressButton(/^High/);
+    await pressButton(/^High\b/);
     await fillField('High value', '220');
     await pressButton('Close');
   }

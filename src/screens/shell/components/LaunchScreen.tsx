@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -12,6 +13,7 @@ export function LaunchScreen(): ReactElement {
       aria-label="Opening Emberwatch"
       className="flex-1 items-center justify-center bg-heroEnd"
     >
+      <StatusBar style="light" />
       <BrandMark size={120} />
     </View>
   );
