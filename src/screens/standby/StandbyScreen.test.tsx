@@ -33,6 +33,7 @@ test('says when the watching phone has not reported for over 5 min', async () =>
   backend.updatePhone(memberId, { lastSeen: Date.now() });
   await advanceTime(6 * MINUTE_MS);
   expect(screen.getByText('Sam’s phone is out of touch')).toBeOnTheScreen();
+  expect(screen.getByText('The other phone’s alarms may be off')).toBeOnTheScreen();
 });
 
 test('warns when this phone is unplugged', async () => {

@@ -10,12 +10,13 @@ import { Icon } from '../../components/Icon';
 import { ModeButtons } from '../../components/night/ModeButtons';
 import { MonitorNotices } from '../../components/night/MonitorNotices';
 import { Screen } from '../../components/Screen';
-import { getMonitoringMembers } from '../../domain/household/member';
+import { getMonitoringMembers, isRecentlySeen, type Member } from '../../domain/household/member';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useHousehold } from '../../hooks/useHousehold';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useTimeSelector } from '../../hooks/useTime';
 import { ConnectionNotice } from './components/ConnectionNotice';
-import { StandbyClock } from './components/StandbyClock';
+import { StandbyClock, type StandbyStatus } from './components/StandbyClock';
 import { WatchersCard } from './components/WatchersCard';
 
 const END_CONFIRMATION = {
@@ -24,6 +25,12 @@ const END_CONFIRMATION = {
   cancelLabel: 'Stay on standby',
 };
 
+/** A monitoring phone that has stopped reporting cannot escalate either. */
+function getWatchStatus(watchers: Member[], now: number): StandbyStatus {
+  if (watchers.length === 0) return 'waiting';
+  return watchers.some((member) => isRecentlySeen(member, now)) ? 'ready' : 'outOfTouch';
+}
+
 export function StandbyScreen(): ReactElement {
   const { stores } = useRuntime();
   const battery = useStore(stores.deviceStatus, (state) => state.battery);
@@ -31,7 +38,9 @@ export function StandbyScreen(): ReactElement {
   const isOffline = useHousehold((state) => state.connection === 'offline');
   const watchers = getMonitoringMembers(useHousehold((state) => state.members));
   const canRing = isMember && !isOffline;
-  const connectedStatus = watchers.length > 0 ? 'ready' : 'waiting';
+  const status = useTimeSelector((now) =>
+    canRing ? getWatchStatus(watchers, now) : 'disconnected',
+  );
   // Back would leave this screen or send the app to the background, where it cannot flash.
   useBackButton(() => undefined, useIsFocused());
 
@@ -46,7 +55,7 @@ export function StandbyScreen(): ReactElement {
       </View>
       {!canRing && <ConnectionNotice />}
       <MonitorNotices />
-      <StandbyClock status={canRing ? connectedStatus : 'disconnected'} />
+      <StandbyClock status={status} />
       {canRing && <WatchersCard watchers={watchers} />}
     </Screen>
   );

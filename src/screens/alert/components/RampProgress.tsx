@@ -33,12 +33,7 @@ function StepBar({ step }: { step: RampStep }): ReactElement {
       </View>
       <View className="flex-row items-center justify-center gap-1">
         <Icon icon={icon} color={color} size={14} />
-        <AppText
-          variant="detail"
-          weight={step.hasStarted ? 'bold' : 'regular'}
-          color={color}
-          maxFontSizeMultiplier={1}
-        >
+        <AppText variant="caption" weight={step.hasStarted ? 'bold' : 'medium'} color={color}>
           {label}
         </AppText>
       </View>

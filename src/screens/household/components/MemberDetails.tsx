@@ -3,10 +3,10 @@ import PlugZap from 'lucide-react-native/icons/plug-zap';
 import type { ReactElement } from 'react';
 
 import { AppText } from '../../../components/AppText';
-import { BatteryLevel } from '../../../components/BatteryLevel';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
+import { MemberBattery } from '../../../components/MemberBattery';
 import { SheetBody } from '../../../components/Sheet';
 import { showToast } from '../../../components/toast';
 import {
@@ -14,7 +14,7 @@ import {
   describeLastSeen,
   MONITORING_STATE_LABELS,
 } from '../../../domain/household/describeMember';
-import { isRecentlySeen, type Member } from '../../../domain/household/member';
+import type { Member } from '../../../domain/household/member';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useHouseholdAction } from '../hooks/useHouseholdAction';
 import { FailureNotice } from './FailureNotice';
@@ -61,13 +61,7 @@ export function MemberDetails({ member, now, onClose }: MemberDetailsProps): Rea
         <ListRow
           icon={PlugZap}
           title={describeCharging(member.charging)}
-          trailing={
-            <BatteryLevel
-              level={member.battery}
-              charging={member.charging}
-              isOutdated={!isRecentlySeen(member, now)}
-            />
-          }
+          trailing={<MemberBattery member={member} now={now} />}
         />
       </Card>
       <AppText color="textSecondary">

@@ -6,9 +6,10 @@ import { useStore } from 'zustand';
 import { BatteryLevel } from '../../../components/BatteryLevel';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
+import { MemberBattery } from '../../../components/MemberBattery';
 import { Sheet } from '../../../components/Sheet';
 import { describeCharging, describeLastSeen } from '../../../domain/household/describeMember';
-import { isRecentlySeen, type Member } from '../../../domain/household/member';
+import type { Member } from '../../../domain/household/member';
 import { useHousehold } from '../../../hooks/useHousehold';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { LabelForm } from './LabelForm';
@@ -46,13 +47,7 @@ export function PhonesCard({ otherMembers, now }: PhonesCardProps): ReactElement
             icon={Smartphone}
             title={member.label}
             detail={`${describeCharging(member.charging)} · ${describeLastSeen(member, now)}`}
-            trailing={
-              <BatteryLevel
-                level={member.battery}
-                charging={member.charging}
-                isOutdated={!isRecentlySeen(member, now)}
-              />
-            }
+            trailing={<MemberBattery member={member} now={now} />}
             onPress={() => setSelectedMemberId(member.memberId)}
           />
         ))}

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
 import { CurrentReading } from '../../../components/night/CurrentReading';
+import { RingedIcon } from '../../../components/night/RingedIcon';
 import { useDisplayedForecast } from '../../../components/night/useDisplayedForecast';
 import { formatGlucose } from '../../../domain/glucose/units';
 import { useMonitorState } from '../../../hooks/useMonitorState';
@@ -14,11 +14,7 @@ function WaitingForReading(): ReactElement {
   const { staleMin } = useSettings();
   return (
     <>
-      <View className="mb-2 rounded-full border border-border p-2.5">
-        <View className="h-16 w-16 items-center justify-center rounded-full bg-tint">
-          <Icon icon={Hourglass} size={28} strokeWidth={1.75} />
-        </View>
-      </View>
+      <RingedIcon icon={Hourglass} />
       <AppText variant="heading" className="text-center">
         Waiting for the first reading
       </AppText>

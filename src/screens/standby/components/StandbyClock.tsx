@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
+import { RingedIcon } from '../../../components/night/RingedIcon';
 import { formatClockTime } from '../../../domain/time/localTime';
 import { use24HourClock, useTimeSelector } from '../../../hooks/useTime';
 
@@ -14,10 +14,13 @@ const CLOCK_STYLE = { fontSize: 88, lineHeight: 100, letterSpacing: -2 };
 const APPEARANCES = {
   ready: { icon: BellRing, caption: 'This phone rings if you’re needed' },
   waiting: { icon: Hourglass, caption: 'Waiting for the night to start' },
+  outOfTouch: { icon: BellOff, caption: 'The other phone’s alarms may be off' },
   disconnected: { icon: BellOff, caption: 'Alerts can’t reach this phone' },
 };
 
-export function StandbyClock({ status }: { status: keyof typeof APPEARANCES }): ReactElement {
+export type StandbyStatus = keyof typeof APPEARANCES;
+
+export function StandbyClock({ status }: { status: StandbyStatus }): ReactElement {
   const { icon, caption } = APPEARANCES[status];
   const uses24HourClock = use24HourClock();
   const clockTime = useTimeSelector((now) => formatClockTime(now, uses24HourClock));
@@ -25,11 +28,7 @@ export function StandbyClock({ status }: { status: keyof typeof APPEARANCES }): 
 
   return (
     <View className="grow items-center justify-center gap-1 py-2">
-      <View className="mb-2 rounded-full border border-border p-2.5">
-        <View className="h-16 w-16 items-center justify-center rounded-full bg-tint">
-          <Icon icon={icon} size={28} strokeWidth={1.75} />
-        </View>
-      </View>
+      <RingedIcon icon={icon} />
       <View accessible className="flex-row items-baseline gap-1.5">
         <AppText variant="display" weight="medium" isTabular style={CLOCK_STYLE}>
           {digits}

@@ -2,9 +2,9 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 
-import { BatteryLevel } from '../../../components/BatteryLevel';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
+import { MemberBattery } from '../../../components/MemberBattery';
 import { describeCharging, describeLastSeen } from '../../../domain/household/describeMember';
 import { isRecentlySeen, type Member } from '../../../domain/household/member';
 import { MINUTE_MS } from '../../../domain/time/durations';
@@ -31,13 +31,7 @@ export function WatchersCard({ watchers }: { watchers: Member[] }): ReactElement
             icon={isRecent ? Eye : EyeOff}
             title={`${member.label} ${isRecent ? 'is watching' : 'is out of touch'}`}
             detail={`${describeCharging(member.charging)} · ${describeLastSeen(member, now)}`}
-            trailing={
-              <BatteryLevel
-                level={member.battery}
-                charging={member.charging}
-                isOutdated={!isRecent}
-              />
-            }
+            trailing={<MemberBattery member={member} now={now} />}
           />
         );
       })}
