@@ -7,6 +7,7 @@ import tailwindConfig from '../../tailwind.config';
 import { findClassNames } from './findClassNames';
 
 // The preview gets real CSS. These tests compile the classes for a phone, which supports fewer.
+// nativewind/test requires @tailwindcss/container-queries without declaring it.
 const RENDER_OPTIONS = { config: { theme: tailwindConfig.theme } };
 
 function createViews(classNames: string[], themeName: ThemeName) {
