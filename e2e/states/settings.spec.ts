@@ -65,6 +65,17 @@ test('mmol/L and an invalid threshold', async ({ phone, page }) => {
   await captureState(phone, 'settings-editor-discard-small');
 });
 
+test('an invalid threshold above the keyboard', async ({ phone, page }) => {
+  await phone.launch({ path: '/settings' });
+  await switchToSmallPhone(phone);
+  await phone.pressButton(/^Urgent low/);
+  await page.setViewportSize({ width: 320, height: 315 });
+  await page.getByRole('textbox').fill('90');
+  await phone.pressButton('Save');
+  await expect(page.getByText(/It must stay below Low/)).toBeInViewport();
+  await captureState(phone, 'settings-editor-keyboard');
+});
+
 test('large text', async ({ phone, page }) => {
   await phone.launch({ path: '/settings' });
   await switchToLargeText(phone);

@@ -44,7 +44,7 @@ export function WelcomeScreen(): ReactElement {
       style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING_PX) }}
     >
       {isFocused && <StatusBar style="light" />}
-      <ScrollView bounces={false} contentContainerClassName="grow">
+      <ScrollView tabIndex={0} bounces={false} contentContainerClassName="grow">
         <WelcomeHero />
         <View className="gap-3 px-6 pb-4 pt-6">
           <View className="gap-1.5">

@@ -43,7 +43,6 @@ function NumericSettingForm({ settingKey, onSaved }: NumericSettingFormProps): R
       isDirty={fieldState.isDirty}
       footer={<SaveButton status={status} onPress={() => void submitForm()} />}
     >
-      <AppText color="textSecondary">{explanation}</AppText>
       <NumberField
         label={`${title} value`}
         unit={input.unitLabel}
@@ -53,6 +52,7 @@ function NumericSettingForm({ settingKey, onSaved }: NumericSettingFormProps): R
         onChangeText={field.onChange}
         onStep={(direction) => field.onChange(input.stepText(field.value, direction))}
       />
+      <AppText color="textSecondary">{explanation}</AppText>
     </SheetBody>
   );
 }
