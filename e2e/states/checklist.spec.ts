@@ -112,13 +112,19 @@ test('warnings and a negative count', async ({ phone, page }) => {
 test('test sound', async ({ phone, page }) => {
   await phone.launch({ phone: { ringerMode: 'hidden', isExemptFromOptimization: null } });
   await phone.pressButton('Test sound: Not on silent');
-  await expect(page.getByText('Playing the alarm tone')).toBeVisible();
-  await captureState(phone, 'checklist-test-sound-playing');
   await expect(page.getByText('I heard it')).toBeVisible();
   await captureState(phone, 'checklist-i-heard-it');
   await phone.pressButton('No, or not from this phone');
   await expect(page.getByText('Bring the sound back to this phone')).toBeVisible();
   await captureState(phone, 'checklist-test-sound-not-heard');
+
+  // The real playback ends before both themes are captured.
+  await page.evaluate(() => {
+    emberwatchPreview.runtime.monitor.playTestSound = () => new Promise(() => undefined);
+  });
+  await phone.pressButton('Play again');
+  await expect(page.getByText('Playing the alarm tone')).toBeVisible();
+  await captureState(phone, 'checklist-test-sound-playing');
 });
 
 test('checking and backend unreachable', async ({ phone, page, addresses }) => {
