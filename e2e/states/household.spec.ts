@@ -128,6 +128,8 @@ test('renaming above the keyboard of a small phone, and discarding', async ({ ph
   await captureState(phone, 'household-rename-keyboard');
 
   await phone.pressButton('Close');
+  // Closing a sheet dismisses the keyboard.
+  await switchToSmallPhone(phone);
   await expect(page.getByText('Leave without saving?')).toBeVisible();
   await captureState(phone, 'household-discard');
 });
