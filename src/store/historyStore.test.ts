@@ -91,7 +91,7 @@ describe('with a 100 U snapshot and 60 later daily doses of 1 U', () => {
   test('undoing a newer snapshot after a reload loads the older doses', async () => {
     const stores = await launchStores(services);
     const undo = await stores.supplies.getState().enterPumpReading(150);
-    await stores.supplies.getState().load();
+    await stores.supplies.getState().loadSupplies();
 
     await undo();
 

@@ -12,7 +12,7 @@ const PAGE_DURATION_MS = 14 * DAY_MS;
 interface HistoryState {
   hasOlderHistory: boolean;
   /** Loads the treatments and nights of the most recent page. */
-  load: () => Promise<void>;
+  loadRecentHistory: () => Promise<void>;
   /** Extends the loaded treatments and nights back to the local noon before `startAt`. */
   loadSince: (startAt: number) => Promise<void>;
   /** Loads the next page, skipping any interval that has no records. */
@@ -43,10 +43,13 @@ export function createHistoryStore(dependencies: HistoryDependencies): HistorySt
 
     return {
       hasOlderHistory: false,
-      load: async () => {
+      loadRecentHistory: async () => {
         const allKeys = await storage.listKeys();
         const startAt = getNightPeriodStartAt(clock.getTime() - PAGE_DURATION_MS);
-        await Promise.all([treatments.load(allKeys, startAt), nights.load(allKeys ?? [], startAt)]);
+        await Promise.all([
+          treatments.loadTreatments(allKeys, startAt),
+          nights.loadNights(allKeys ?? [], startAt),
+        ]);
         loadedStartAt = startAt;
         updateHasOlderHistory();
       },

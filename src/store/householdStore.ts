@@ -65,7 +65,7 @@ export function createHouseholdStore(storage: VersionedStorage): HouseholdStore 
 
   /** For changes that must take effect even when storage fails or hangs. */
   function writeInBackground(key: string, value: unknown): void {
-    void Promise.allSettled([storage.write(key, value)]);
+    void Promise.allSettled([storage.writeValue(key, value)]);
   }
 
   return createStore<HouseholdState>((set, get) => {
@@ -89,9 +89,9 @@ export function createHouseholdStore(storage: VersionedStorage): HouseholdStore 
 
       loadHousehold: async () => {
         const [enrollment, members, alertState] = await Promise.all([
-          storage.read(ENROLLMENT_KEY, enrollmentSchema),
-          storage.read(MEMBERS_KEY, z.array(memberSchema)),
-          storage.read(ALERT_KEY, alertStateSchema),
+          storage.readValue(ENROLLMENT_KEY, enrollmentSchema),
+          storage.readValue(MEMBERS_KEY, z.array(memberSchema)),
+          storage.readValue(ALERT_KEY, alertStateSchema),
         ]);
         set({
           ...enrollment.value,
@@ -102,7 +102,10 @@ export function createHouseholdStore(storage: VersionedStorage): HouseholdStore 
 
       saveEnrollment: (changes) =>
         enqueueWrite(async () => {
-          await storage.write(ENROLLMENT_KEY, enrollmentSchema.parse({ ...get(), ...changes }));
+          await storage.writeValue(
+            ENROLLMENT_KEY,
+            enrollmentSchema.parse({ ...get(), ...changes }),
+          );
           set(changes);
           if (changes.membership !== undefined) clearMembers();
         }),

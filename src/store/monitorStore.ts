@@ -90,14 +90,14 @@ export function createMonitorStore(storage: VersionedStorage): MonitorStore {
   return createStore<MonitorState>((set, get) => ({
     ...INITIAL_DATA,
     loadState: async () => {
-      const { value } = await storage.read(MONITOR_KEY, storedValueSchema);
+      const { value } = await storage.readValue(MONITOR_KEY, storedValueSchema);
       if (value === null) return;
       const { savedAt, ...persistedState } = value;
       set({ ...persistedState, previousLaunchSavedAt: savedAt });
     },
     // Parsing strips the fields that are not persisted.
     saveState: async (now) =>
-      storage.write(MONITOR_KEY, storedValueSchema.parse({ ...get(), savedAt: now })),
+      storage.writeValue(MONITOR_KEY, storedValueSchema.parse({ ...get(), savedAt: now })),
     applyChanges: (changes) => {
       if (!shallow(get(), { ...get(), ...changes })) set(changes);
     },

@@ -7,7 +7,7 @@ import type { VersionedStorage } from './storage/versionedStorage';
 interface NightsState {
   /** The loaded nights: the recent ones and History's older pages. */
   nights: Night[];
-  load: (allKeys: readonly string[], startAt: number) => Promise<void>;
+  loadNights: (allKeys: readonly string[], startAt: number) => Promise<void>;
   loadSince: (startAt: number) => Promise<void>;
   hasUnloadedRecords: () => boolean;
   getNewestUnloadedTime: () => number | null;
@@ -30,11 +30,11 @@ export function createNightsStore(storage: VersionedStorage): NightsStore {
 
     return {
       nights: [],
-      load: collection.load,
+      loadNights: collection.loadRecords,
       loadSince: collection.loadSince,
       hasUnloadedRecords: collection.hasUnloadedRecords,
       getNewestUnloadedTime: collection.getNewestUnloadedTime,
-      saveNight: (night) => collection.save(night.id, () => night),
+      saveNight: (night) => collection.saveRecord(night.id, () => night),
     };
   });
 }

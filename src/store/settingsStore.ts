@@ -31,7 +31,7 @@ interface SettingsState {
   profile: Profile | null;
   source: GlucoseSource | null;
   sourceToken: string;
-  load: () => Promise<void>;
+  loadSettings: () => Promise<void>;
   /** Merges `changes` into the settings. Rejects when the result violates settingsSchema. */
   saveSettings: (changes: Partial<Settings>) => Promise<void>;
   saveProfile: (profile: Profile) => Promise<void>;
@@ -64,7 +64,7 @@ export function createSettingsStore(dependencies: SettingsDependencies): Setting
   }
 
   async function readSource(): Promise<Pick<SettingsState, 'source' | 'sourceToken'>> {
-    const { value } = await storage.read(SOURCE_KEY, storedSourceSchema);
+    const { value } = await storage.readValue(SOURCE_KEY, storedSourceSchema);
     currentTokenKey = value?.tokenKey ?? null;
     const sourceToken = currentTokenKey === null ? '' : await readToken(currentTokenKey);
     return { source: value?.source ?? null, sourceToken };
@@ -76,11 +76,11 @@ export function createSettingsStore(dependencies: SettingsDependencies): Setting
     source: null,
     sourceToken: '',
 
-    load: () =>
+    loadSettings: () =>
       enqueue(async () => {
         const [settings, profile, sourceState] = await Promise.all([
-          storage.read(SETTINGS_KEY, settingsSchema),
-          storage.read(PROFILE_KEY, profileSchema),
+          storage.readValue(SETTINGS_KEY, settingsSchema),
+          storage.readValue(PROFILE_KEY, profileSchema),
           readSource(),
         ]);
         set({
@@ -93,13 +93,13 @@ export function createSettingsStore(dependencies: SettingsDependencies): Setting
     saveSettings: (changes) =>
       enqueue(async () => {
         const settings = settingsSchema.parse({ ...get().settings, ...changes });
-        await storage.write(SETTINGS_KEY, settings);
+        await storage.writeValue(SETTINGS_KEY, settings);
         set({ settings });
       }),
 
     saveProfile: (profile) =>
       enqueue(async () => {
-        await storage.write(PROFILE_KEY, profileSchema.parse(profile));
+        await storage.writeValue(PROFILE_KEY, profileSchema.parse(profile));
         set({ profile });
       }),
 
@@ -107,7 +107,7 @@ export function createSettingsStore(dependencies: SettingsDependencies): Setting
       enqueue(async () => {
         const tokenKey = token === '' ? null : `${TOKEN_KEY_PREFIX}.${crypto.createUuid()}`;
         if (tokenKey !== null) await applyStorageTimeout(secureStorage.setItem(tokenKey, token));
-        await storage.write(SOURCE_KEY, storedSourceSchema.parse({ source, tokenKey }));
+        await storage.writeValue(SOURCE_KEY, storedSourceSchema.parse({ source, tokenKey }));
 
         // The source is saved whether or not the previous token can be removed.
         if (currentTokenKey !== null) {

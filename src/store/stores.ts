@@ -48,10 +48,10 @@ export function createStores(services: DeviceServices): Stores {
 /** Never rejects: an unreadable key is reported in `storageProblems` and the others still load. */
 export async function loadStores(stores: Stores): Promise<void> {
   await Promise.all([
-    stores.settings.getState().load(),
+    stores.settings.getState().loadSettings(),
     stores.monitor.getState().loadState(),
     stores.household.getState().loadHousehold(),
     // Loads the treatments and nights too, since the snapshot decides how many are needed.
-    stores.supplies.getState().load(),
+    stores.supplies.getState().loadSupplies(),
   ]);
 }

@@ -26,7 +26,7 @@ export type UndoAction = () => Promise<void>;
 interface SuppliesState {
   supplies: Supplies;
   /** Also loads the history store, back to the current snapshot at least. */
-  load: () => Promise<void>;
+  loadSupplies: () => Promise<void>;
   saveDetails: (details: Partial<SupplyDetails>) => Promise<void>;
   /** Restarts the count from the units that the pump shows (0..reservoirU). */
   enterPumpReading: (insulinU: number) => Promise<UndoAction>;
@@ -86,7 +86,7 @@ export function createSuppliesStore(dependencies: SuppliesDependencies): Supplie
       return enqueue(async () => {
         const previous = get().supplies;
         const supplies = suppliesSchema.parse(transform(previous));
-        await storage.write(SUPPLIES_KEY, supplies);
+        await storage.writeValue(SUPPLIES_KEY, supplies);
         await publishSupplies(supplies);
         return previous;
       });
@@ -115,11 +115,11 @@ export function createSuppliesStore(dependencies: SuppliesDependencies): Supplie
 
     return {
       supplies: DEFAULT_SUPPLIES,
-      load: () =>
+      loadSupplies: () =>
         enqueue(async () => {
           const [{ value }] = await Promise.all([
-            storage.read(SUPPLIES_KEY, suppliesSchema),
-            history.getState().load(),
+            storage.readValue(SUPPLIES_KEY, suppliesSchema),
+            history.getState().loadRecentHistory(),
           ]);
           await publishSupplies(value ?? DEFAULT_SUPPLIES);
         }),

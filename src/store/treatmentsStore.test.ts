@@ -19,7 +19,7 @@ beforeEach(async () => {
   jest.advanceTimersByTime(3 * HOUR_MS);
 });
 
-async function relaunch() {
+async function relaunchStores() {
   await jest.runAllTimersAsync();
   stores = await launchStores(services);
   actions = stores.treatments.getState();
@@ -53,7 +53,7 @@ test('an update of givenAt moves the treatment to its sorted index', async () =>
 
 test('stores one treatment for two concurrent adds with the same id', async () => {
   await Promise.all([actions.addTreatment(dose), actions.addTreatment(laterDose)]);
-  await relaunch();
+  await relaunchStores();
 
   expect(getTreatments()).toEqual([dose]);
 });
@@ -98,7 +98,7 @@ test('a delete removes the copy left by an edit that completed after its timeout
   await edit;
 
   await actions.deleteTreatment(dose.id);
-  await relaunch();
+  await relaunchStores();
 
   expect(getTreatments()).toEqual([]);
 });
@@ -108,7 +108,7 @@ describe('an edit that is interrupted before its old key is removed', () => {
     await actions.addTreatment(originalDose);
     jest.spyOn(services.storage, 'removeItem').mockRejectedValueOnce(new Error('interrupted'));
     await actions.updateTreatment(laterDose);
-    await relaunch();
+    await relaunchStores();
   }
 
   test('counts the edited dose once', async () => {
@@ -151,11 +151,11 @@ describe.each([
   beforeEach(async () => {
     await actions.addTreatment(dose);
     breakStorage();
-    await relaunch();
+    await relaunchStores();
   });
 
   test('the count stays unknown across relaunches', async () => {
-    await relaunch();
+    await relaunchStores();
 
     expect(getInsulinCountU(stores)).toBeNull();
   });
@@ -183,10 +183,10 @@ describe.each([
 test('a pump reading in the minute of a corrupt dose keeps the count known on relaunch', async () => {
   await actions.addTreatment(createTreatment({ givenAt: Date.now() }));
   services.storage.items.set(getTreatmentKeys()[0], '');
-  await relaunch();
+  await relaunchStores();
 
   await stores.supplies.getState().enterPumpReading(26);
-  await relaunch();
+  await relaunchStores();
 
   expect(getInsulinCountU(stores)).toBe(26);
 });

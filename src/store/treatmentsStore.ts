@@ -10,7 +10,7 @@ interface TreatmentsState {
   treatments: Treatment[];
   unreadableTreatments: UnreadableRecord[];
   /** `allKeys` is null when the keys could not be listed. */
-  load: (allKeys: readonly string[] | null, startAt: number) => Promise<void>;
+  loadTreatments: (allKeys: readonly string[] | null, startAt: number) => Promise<void>;
   loadSince: (startAt: number) => Promise<void>;
   hasUnloadedRecords: () => boolean;
   getNewestUnloadedTime: () => number | null;
@@ -49,22 +49,22 @@ export function createTreatmentsStore(
     return {
       treatments: [],
       unreadableTreatments: [],
-      load: (allKeys, startAt) => {
+      loadTreatments: (allKeys, startAt) => {
         const now = clock.getTime();
         unlistedRecords = allKeys ? [] : [{ id: `unlisted-${now}`, at: now }];
-        return collection.load(allKeys ?? [], startAt);
+        return collection.loadRecords(allKeys ?? [], startAt);
       },
       loadSince: collection.loadSince,
       hasUnloadedRecords: collection.hasUnloadedRecords,
       getNewestUnloadedTime: collection.getNewestUnloadedTime,
       addTreatment: (treatment) =>
-        collection.save(treatment.id, (current) => (current ? null : treatment)),
+        collection.saveRecord(treatment.id, (current) => (current ? null : treatment)),
       updateTreatment: (treatment) =>
-        collection.save(treatment.id, (current) => {
+        collection.saveRecord(treatment.id, (current) => {
           if (!current) throw new Error(`no treatment has id ${treatment.id}`);
           return { ...treatment, createdAt: current.createdAt };
         }),
-      deleteTreatment: collection.remove,
+      deleteTreatment: collection.removeRecord,
     };
   });
 }

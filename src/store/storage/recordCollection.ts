@@ -29,14 +29,14 @@ interface CollectionOptions<Item> {
 
 interface RecordCollection<Item> {
   /** Discards what is loaded, then loads the records of `allKeys` that are dated >= `startAt`. */
-  load: (allKeys: readonly string[], startAt: number) => Promise<void>;
+  loadRecords: (allKeys: readonly string[], startAt: number) => Promise<void>;
   loadSince: (startAt: number) => Promise<void>;
   hasUnloadedRecords: () => boolean;
   /** Returns the key time of the newest record that is not loaded, or null when there is none. */
   getNewestUnloadedTime: () => number | null;
   /** Stores the result of `getRecord` for `id`. A null result stores nothing. */
-  save: (id: string, getRecord: (current: Item | null) => Item | null) => Promise<void>;
-  remove: (id: string) => Promise<void>;
+  saveRecord: (id: string, getRecord: (current: Item | null) => Item | null) => Promise<void>;
+  removeRecord: (id: string) => Promise<void>;
 }
 
 /**
@@ -97,7 +97,7 @@ export function createRecordCollection<Item>(
   }
 
   async function removeSupersededKey(key: string): Promise<void> {
-    await storage.remove(key);
+    await storage.removeValue(key);
     supersededKeys.delete(key);
   }
 
@@ -114,7 +114,7 @@ export function createRecordCollection<Item>(
     for (const key of unloadedKeys) (key >= firstKey ? keys : olderKeys).push(key);
     keys.sort().reverse();
 
-    const results = await storage.readMany(keys, schema);
+    const results = await storage.readValues(keys, schema);
     unloadedKeys = olderKeys;
     for (const [index, key] of keys.entries()) {
       const result = results[index];
@@ -128,7 +128,7 @@ export function createRecordCollection<Item>(
   }
 
   return {
-    load: (allKeys, startAt) =>
+    loadRecords: (allKeys, startAt) =>
       enqueue(() => {
         entriesById.clear();
         const prefix = `${keyPrefix}:`;
@@ -145,7 +145,7 @@ export function createRecordCollection<Item>(
       return parseKeyTime(unloadedKeys.reduce((newest, key) => (key > newest ? key : newest)));
     },
 
-    save: (id, getRecord) =>
+    saveRecord: (id, getRecord) =>
       enqueue(async () => {
         const entry = entriesById.get(id);
         const candidate = getRecord(entry?.record ?? null);
@@ -156,7 +156,7 @@ export function createRecordCollection<Item>(
 
         // A write that times out may still complete, so the key is tracked until it is committed.
         if (key !== entry?.key) supersededKeys.add(key);
-        await storage.write(key, record);
+        await storage.writeValue(key, record);
         if (entry) supersededKeys.add(entry.key);
         supersededKeys.delete(key);
         entriesById.set(id, { key, record });
@@ -164,7 +164,7 @@ export function createRecordCollection<Item>(
         publishChange(id, entry?.record ?? null, record);
       }),
 
-    remove: (id) =>
+    removeRecord: (id) =>
       enqueue(async () => {
         const entry = entriesById.get(id);
         if (!entry) return;
@@ -174,7 +174,7 @@ export function createRecordCollection<Item>(
           ...filterKeysById(unloadedKeys, id),
         ];
         await Promise.all(copyKeys.map(removeSupersededKey));
-        await storage.remove(entry.key);
+        await storage.removeValue(entry.key);
         entriesById.delete(id);
         publishChange(id, entry.record, null);
       }),

@@ -22,19 +22,19 @@ function getBackupTexts() {
 }
 
 async function readAndSettle(key) {
-  const result = storage.read(key, schema);
+  const result = storage.readValue(key, schema);
   await jest.runAllTimersAsync();
   return result;
 }
 
 test('writes the value with format version 1', async () => {
-  await storage.write('key', 7);
+  await storage.writeValue('key', 7);
 
   expect(services.storage.items.get('key')).toBe('{"version":1,"data":7}');
 });
 
 test('returns missing for an absent key', async () => {
-  expect(await storage.read('key', schema)).toEqual({ status: 'missing', value: null });
+  expect(await storage.readValue('key', schema)).toEqual({ status: 'missing', value: null });
 });
 
 describe.each([
@@ -67,7 +67,7 @@ describe.each([
       key === 'key' ? setItem(key, value) : Promise.reject(new Error('disk full'));
     await readAndSettle('key');
 
-    await expect(storage.write('key', 8)).rejects.toThrow('disk full');
+    await expect(storage.writeValue('key', 8)).rejects.toThrow('disk full');
 
     expect(services.storage.items.get('key')).toBe(text);
   });
@@ -75,7 +75,7 @@ describe.each([
 
 describe.each(['reject', 'hang'])('when the backend read fails by %s', (readFailure) => {
   beforeEach(async () => {
-    await storage.write('key', 7);
+    await storage.writeValue('key', 7);
     services.storage.readFailure = readFailure;
   });
 
@@ -87,19 +87,19 @@ describe.each(['reject', 'hang'])('when the backend read fails by %s', (readFail
     await readAndSettle('key');
     services.storage.readFailure = 'none';
 
-    await storage.write('key', 8);
+    await storage.writeValue('key', 8);
 
     expect(getBackupTexts()).toEqual(['{"version":1,"data":7}']);
   });
 });
 
 test('a key that rejects its batch does not hide the other keys', async () => {
-  await storage.write('readable', 7);
+  await storage.writeValue('readable', 7);
   const { getItems } = services.storage;
   services.storage.getItems = (keys) =>
     keys.includes('oversized') ? Promise.reject(new Error('row too big')) : getItems(keys);
 
-  const results = await storage.readMany(['oversized', 'readable'], schema);
+  const results = await storage.readValues(['oversized', 'readable'], schema);
 
   expect(results.map(({ status }) => status)).toEqual(['unreadable', 'found']);
 });

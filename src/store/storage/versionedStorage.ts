@@ -13,14 +13,14 @@ type ReadResult<Value> =
 export interface VersionedStorage {
   /** Returns null when the keys cannot be listed. */
   listKeys: () => Promise<readonly string[] | null>;
-  read: <Value>(key: string, schema: z.ZodType<Value>) => Promise<ReadResult<Value>>;
+  readValue: <Value>(key: string, schema: z.ZodType<Value>) => Promise<ReadResult<Value>>;
   /** Returns one result per key, in the order of `keys`. */
-  readMany: <Value>(
+  readValues: <Value>(
     keys: readonly string[],
     schema: z.ZodType<Value>,
   ) => Promise<ReadResult<Value>[]>;
-  write: (key: string, value: unknown) => Promise<void>;
-  remove: (key: string) => Promise<void>;
+  writeValue: (key: string, value: unknown) => Promise<void>;
+  removeValue: (key: string) => Promise<void>;
 }
 
 export function createVersionedStorage(
@@ -72,7 +72,10 @@ export function createVersionedStorage(
     return result.ok ? { status: 'found', value: result.value } : markUnreadable(key, result.cause);
   }
 
-  async function read<Value>(key: string, schema: z.ZodType<Value>): Promise<ReadResult<Value>> {
+  async function readValue<Value>(
+    key: string,
+    schema: z.ZodType<Value>,
+  ): Promise<ReadResult<Value>> {
     try {
       const [text = null] = await readTexts([key]);
       return decodeText(key, text, schema);
@@ -95,18 +98,18 @@ export function createVersionedStorage(
         return null;
       }
     },
-    read,
-    readMany: async (keys, schema) => {
+    readValue,
+    readValues: async (keys, schema) => {
       if (keys.length === 0) return [];
       try {
         const texts = await readTexts(keys);
         return keys.map((key, index) => decodeText(key, texts[index] ?? null, schema));
       } catch {
         // One unreadable row rejects the whole batch, so read the keys separately.
-        return Promise.all(keys.map((key) => read(key, schema)));
+        return Promise.all(keys.map((key) => readValue(key, schema)));
       }
     },
-    write: (key, value) => writeText(key, encodeStoredValue(value)),
-    remove: (key) => writeText(key, null),
+    writeValue: (key, value) => writeText(key, encodeStoredValue(value)),
+    removeValue: (key) => writeText(key, null),
   };
 }
