@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -34,6 +36,8 @@ const nodeProject = {
 
 module.exports = {
   projects: [nodeProject, createPlatformProject('ios'), createPlatformProject('android')],
+  // Jest's default is one worker on two cores. Over four could exhaust PostgreSQL's connections.
+  maxWorkers: Math.min(4, availableParallelism()),
   // The first test of a screen suite also transforms and loads every route.
   testTimeout: 120_000,
 };

@@ -15,7 +15,7 @@ test('a carer goes from a fresh install through a night with a predicted low', a
   const getBrightness = async () => (await phone.getState()).brightness;
 
   await test.step('connects the glucose source', async () => {
-    await phone.launch({ family: null, phone: { volume: 0.3 } });
+    await phone.launchApp({ family: null, phone: { volume: 0.3 } });
     await phone.pressButton('Get started');
     await page.getByLabel('Their name').fill('Maya');
     await phone.pressButton('Continue');
@@ -78,7 +78,7 @@ test('a carer goes from a fresh install through a night with a predicted low', a
   });
 
   await test.step('resumes the snooze after a relaunch', async () => {
-    await phone.relaunch();
+    await phone.relaunchApp();
     await expect(page.getByText(/snoozed · \d+ min remaining/)).toBeVisible();
   });
 

@@ -37,9 +37,9 @@ test('an unplugged second phone fails the checklist, and an unanswered alert rin
   const getSecondToneVolume = async () => (await secondPhone.getState()).toneVolume;
 
   await test.step('the second carer joins from Welcome', async () => {
-    await phone.launch({ backendUrl: postgresBackendUrl, path: '/household' });
+    await phone.launchApp({ backendUrl: postgresBackendUrl, path: '/household' });
     const code = await createHousehold(phone, 'Alex’s phone');
-    await secondPhone.launch({ family: null });
+    await secondPhone.launchApp({ family: null });
     await secondPhone.pressButton('I’m the second carer');
     await submitJoinForm(secondPhone, code.toLowerCase(), 'Sam’s phone');
     await expect(secondPhone.page.getByRole('button', { name: 'Start standby' })).toBeVisible();
@@ -48,7 +48,7 @@ test('an unplugged second phone fails the checklist, and an unanswered alert rin
   await test.step('the checklist names the unplugged phone', async () => {
     await secondPhone.setState({ battery: { level: 0.41, charging: false } });
     await expect(phone.page.getByText('Unplugged · seen just now')).toBeVisible();
-    await phone.relaunch('/');
+    await phone.relaunchApp('/');
     await expect(chargingRow).toContainText('Plug in Sam’s phone (41%)');
     await expect(phone.page.getByRole('button', { name: /^Start night/ })).toBeDisabled();
   });
@@ -57,7 +57,7 @@ test('an unplugged second phone fails the checklist, and an unanswered alert rin
     await secondPhone.setState({ battery: { level: 0.41, charging: true } });
     await secondPhone.pressButton('Start standby');
     await expect(secondPhone.page.getByText('Waiting for the night to start')).toBeVisible();
-    await phone.relaunch('/');
+    await phone.relaunchApp('/');
     await expect(phone.page.getByText('Sam’s phone will ring if you don’t answer')).toBeVisible();
     await phone.pressButton('Start night');
   });

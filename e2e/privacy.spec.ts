@@ -25,7 +25,7 @@ test('a whole night contacts only the source and the backend, which gets no heal
   const requests: Request[] = [];
   page.context().on('request', (request) => requests.push(request));
 
-  await phone.launch({ family: { personName: PERSON_NAME }, path: '/household' });
+  await phone.launchApp({ family: { personName: PERSON_NAME }, path: '/household' });
   await joinSecondPhone(page, await createHousehold(phone, 'Alex’s phone'));
   await phone.startNight();
   await phone.advanceClock(4 * HOUR_MS);

@@ -21,7 +21,7 @@ interface HouseholdSyncHarness {
   advanceTime: (durationMs: number) => Promise<void>;
   setMode: (mode: MonitorMode) => Promise<void>;
   /** Starts a new sync on the same storage and backend. */
-  relaunch: () => Promise<HouseholdSyncHarness>;
+  relaunchApp: () => Promise<HouseholdSyncHarness>;
 }
 
 async function launchSync(
@@ -52,7 +52,7 @@ async function launchSync(
       stores.monitor.setState({ mode });
       return advanceTime(0);
     },
-    relaunch: () => {
+    relaunchApp: () => {
       sync.stopSync();
       return launchSync(services, backend);
     },

@@ -25,7 +25,7 @@ async function captureWithText(phone: PreviewPhone, text: string | RegExp, name:
 }
 
 async function launchWithSecondPhone(phone: PreviewPhone) {
-  await phone.launch({ path: '/household' });
+  await phone.launchApp({ path: '/household' });
   await joinSecondPhone(phone.page, await createHousehold(phone, 'Alex’s phone'));
 }
 
@@ -49,7 +49,7 @@ test('predicted low: ramping, sounding, the snooze lengths and large text', asyn
 });
 
 test('low, urgent low, high and stale data', async ({ phone }) => {
-  await phone.launch();
+  await phone.launchApp();
   await serveReadings(phone, [72, 69, 66, 64]);
   await phone.startNight();
   await phone.advanceClock(80 * SECOND_MS);
@@ -89,7 +89,7 @@ test('escalation: sending, failed, sent and may not ring', async ({ phone, page 
 });
 
 test('nobody to alert, failing sound and a small phone', async ({ phone, page }) => {
-  await phone.launch({
+  await phone.launchApp({
     family: { personName: LONG_PERSON_NAME, settings: { unit: 'mmol', maxSnoozeMin: 120 } },
   });
   await serveReadings(phone, [110, 100, 90, 82], { trend: 'DoubleDown' });
@@ -111,7 +111,7 @@ test('nobody to alert, failing sound and a small phone', async ({ phone, page })
 });
 
 test('a double tap on Snooze does not press the button beneath it', async ({ phone, page }) => {
-  await phone.launch();
+  await phone.launchApp();
   await phone.startNight();
   const coveredButton = await page.getByRole('button', { name: 'Log treatment' }).boundingBox();
   await phone.setScenario('low');
@@ -125,7 +125,7 @@ test('a double tap on Snooze does not press the button beneath it', async ({ pho
 });
 
 test('preview', async ({ phone, page }) => {
-  await phone.launch();
+  await phone.launchApp();
   await page.evaluate(() => emberwatchPreview.runtime.monitor.startPreview());
   await captureWithText(phone, 'Not a real alert', 'preview');
 });

@@ -43,7 +43,7 @@ async function scrollToText(page: Page, text: string) {
 }
 
 test('all pass, then a running night', async ({ phone, page }) => {
-  await phone.launch({ family: { treatments: [createSeedDose(4)] } });
+  await phone.launchApp({ family: { treatments: [createSeedDose(4)] } });
   await expect(page.getByText('All clear')).toBeVisible();
   await captureState(phone, 'checklist-all-pass');
   await scrollToText(page, 'Pump and sensor');
@@ -58,7 +58,7 @@ test('all pass, then a running night', async ({ phone, page }) => {
 });
 
 test('first run and permission denied', async ({ phone, page }) => {
-  await phone.launch({
+  await phone.launchApp({
     family: { pumpReading: null, pumpAgeHours: null, sensorAgeHours: null },
     phone: { notificationPermission: { ...GRANTED_PERMISSION, status: 'undetermined' } },
   });
@@ -76,7 +76,7 @@ test('first run and permission denied', async ({ phone, page }) => {
 });
 
 test('failures and confirmations', async ({ phone, page, addresses }) => {
-  await phone.launch({ family: SHORT_FAMILY });
+  await phone.launchApp({ family: SHORT_FAMILY });
   await addSecondPhone(page, addresses.backendUrl, { charging: false });
   await expect(page.getByText('2 to fix', { exact: true })).toBeVisible();
   await captureState(phone, 'checklist-failures');
@@ -88,7 +88,7 @@ test('failures and confirmations', async ({ phone, page, addresses }) => {
 });
 
 test('warnings and a negative count', async ({ phone, page }) => {
-  await phone.launch({
+  await phone.launchApp({
     family: {
       pumpReading: { insulinU: 50, ageMin: 14 * 60 },
       sensorAgeHours: 228,
@@ -104,13 +104,13 @@ test('warnings and a negative count', async ({ phone, page }) => {
   await scrollToText(page, 'Bedtime check');
   await captureState(phone, 'checklist-large-text');
 
-  await phone.launch({ family: { treatments: [createSeedDose(65)] } });
+  await phone.launchApp({ family: { treatments: [createSeedDose(65)] } });
   await expect(page.getByText('Check doses')).toBeVisible();
   await captureState(phone, 'checklist-negative-count');
 });
 
 test('test sound', async ({ phone, page }) => {
-  await phone.launch({ phone: { ringerMode: 'hidden', isExemptFromOptimization: null } });
+  await phone.launchApp({ phone: { ringerMode: 'hidden', isExemptFromOptimization: null } });
   await phone.pressButton('Test sound: Not on silent');
   await expect(page.getByText('I heard it')).toBeVisible();
   await captureState(phone, 'checklist-i-heard-it');
@@ -128,25 +128,25 @@ test('test sound', async ({ phone, page }) => {
 });
 
 test('checking and backend unreachable', async ({ phone, page, addresses }) => {
-  await phone.launch();
+  await phone.launchApp();
   await addSecondPhone(page, addresses.backendUrl, { charging: true });
   await page.route(`${addresses.backendUrl}/**`, (route) => route.abort());
-  await phone.relaunch();
+  await phone.relaunchApp();
   await expect(page.getByRole('group', { name: /Can’t reach your household/ })).toBeVisible();
   await captureState(phone, 'checklist-backend-unreachable');
 
   await page.route(`${addresses.backendUrl}/**`, () => undefined);
-  await phone.relaunch();
+  await phone.relaunchApp();
   await expect(page.getByText('Checking…').first()).toBeVisible();
   await captureState(phone, 'checklist-checking');
 });
 
 test('second carer', async ({ phone, page, addresses }) => {
-  await phone.launch({ family: null });
+  await phone.launchApp({ family: null });
   await page.evaluate(() =>
     emberwatchPreview.runtime.stores.settings.getState().saveProfile({ role: 'second' }),
   );
-  await phone.relaunch();
+  await phone.relaunchApp();
   await expect(page.getByText('This phone isn’t in a household')).toBeVisible();
   await captureState(phone, 'checklist-second-carer-no-household');
   await addSecondPhone(page, addresses.backendUrl, { charging: true });
@@ -155,7 +155,7 @@ test('second carer', async ({ phone, page, addresses }) => {
 });
 
 test('small phone', async ({ phone, page, addresses }) => {
-  await phone.launch({
+  await phone.launchApp({
     family: {
       personName: LONG_PERSON_NAME,
       settings: { unit: 'mmol' },

@@ -19,13 +19,13 @@ const FAMILY = { treatments: TREATMENTS, pastNightCount: 5 };
 const SECOND_PAGE_OFFSET_PX = 8000;
 
 test('empty', async ({ phone, page }) => {
-  await phone.launch({ path: '/history' });
+  await phone.launchApp({ path: '/history' });
   await expect(page.getByText('Nothing here yet')).toBeVisible();
   await captureState(phone, 'history-empty');
 });
 
 test('several nights, a quiet night, delete and undo', async ({ phone, page }) => {
-  await phone.launch({ family: FAMILY, path: '/history' });
+  await phone.launchApp({ family: FAMILY, path: '/history' });
   await expect(page.getByText('Tonight', { exact: true })).toBeVisible();
   await captureState(phone, 'history-several-nights');
 
@@ -34,7 +34,7 @@ test('several nights, a quiet night, delete and undo', async ({ phone, page }) =
   await expect(page.getByText('Deleted 4 U. Insulin left: 47.5 U')).toBeVisible();
   await captureState(phone, 'history-undo');
 
-  await phone.relaunch('/history');
+  await phone.relaunchApp('/history');
   await page.getByText('A quiet night').evaluate((row) => row.scrollIntoView({ block: 'center' }));
   await captureState(phone, 'history-quiet-night');
 
@@ -44,7 +44,7 @@ test('several nights, a quiet night, delete and undo', async ({ phone, page }) =
 });
 
 test('a dose before the pump reading, and a monitoring gap', async ({ phone, page }) => {
-  await phone.launch({
+  await phone.launchApp({
     family: { treatments: TREATMENTS, pumpReading: { insulinU: 50, ageMin: 60 } },
     path: '/history',
   });
@@ -63,7 +63,7 @@ test('a dose before the pump reading, and a monitoring gap', async ({ phone, pag
 });
 
 test('a year of data', async ({ phone, page }) => {
-  await phone.launch({ family: { pastNightCount: 365 }, path: '/history' });
+  await phone.launchApp({ family: { pastNightCount: 365 }, path: '/history' });
   const list = page.getByTestId('history-list');
   await list.hover();
   await expect(async () => {
@@ -77,7 +77,7 @@ test('a year of data', async ({ phone, page }) => {
 });
 
 test('small phone', async ({ phone, page }) => {
-  await phone.launch({
+  await phone.launchApp({
     family: { ...FAMILY, personName: LONG_PERSON_NAME, settings: { unit: 'mmol' } },
     phone: { uses24HourClock: false },
     path: '/history',

@@ -24,13 +24,13 @@ const JOIN_FAILURES = [
 ];
 
 test('no backend configured', async ({ phone, page }) => {
-  await phone.launch({ backendUrl: null, path: '/household' });
+  await phone.launchApp({ backendUrl: null, path: '/household' });
   await expect(page.getByText('Households aren’t available')).toBeVisible();
   await captureState(phone, 'household-no-backend');
 });
 
 test('none and creating', async ({ phone, page, addresses }) => {
-  await phone.launch({ path: '/household' });
+  await phone.launchApp({ path: '/household' });
   await expect(page.getByText('Just this phone')).toBeVisible();
   await captureState(phone, 'household-none');
 
@@ -43,7 +43,7 @@ test('none and creating', async ({ phone, page, addresses }) => {
 });
 
 test('joining and its failures', async ({ phone, page, addresses }) => {
-  await phone.launch({ family: null, path: '/household' });
+  await phone.launchApp({ family: null, path: '/household' });
   await expect(page.getByText('Join a household')).toBeVisible();
   await captureState(phone, 'household-join');
 
@@ -65,7 +65,7 @@ test('joining and its failures', async ({ phone, page, addresses }) => {
 });
 
 test('alone, members, sheets, offline and removed', async ({ phone, page, addresses }) => {
-  await phone.launch({ path: '/household' });
+  await phone.launchApp({ path: '/household' });
   const code = await createHousehold(phone, 'Alex’s phone');
   await expect(page.getByText('Waiting for another phone')).toBeVisible();
   await captureState(phone, 'household-alone');
@@ -98,7 +98,7 @@ test('alone, members, sheets, offline and removed', async ({ phone, page, addres
 });
 
 test('small phone with a long name', async ({ phone, page }) => {
-  await phone.launch({ path: '/household' });
+  await phone.launchApp({ path: '/household' });
   await switchToSmallPhone(phone);
   await expect(page.getByText('Just this phone')).toBeVisible();
   await captureState(phone, 'household-small-none');
@@ -109,7 +109,7 @@ test('small phone with a long name', async ({ phone, page }) => {
 });
 
 test('large text', async ({ phone, page }) => {
-  await phone.launch({ path: '/household' });
+  await phone.launchApp({ path: '/household' });
   await joinSecondPhone(page, await createHousehold(phone, 'Alex’s phone'));
   await switchToLargeText(phone);
   await expect(page.getByText('2 phones')).toBeVisible();
@@ -117,7 +117,7 @@ test('large text', async ({ phone, page }) => {
 });
 
 test('renaming above the keyboard of a small phone, and discarding', async ({ phone, page }) => {
-  await phone.launch({ path: '/household' });
+  await phone.launchApp({ path: '/household' });
   await createHousehold(phone, 'Alex’s phone');
   await phone.pressButton(/^Alex’s phone/);
   await switchToSmallPhone(phone);

@@ -40,7 +40,7 @@ async function captureWithText(phone: PreviewPhone, text: string | RegExp, name:
 }
 
 test('normal, end confirmation, no forecast and old reading', async ({ phone }) => {
-  await phone.launch({ family: FAMILY });
+  await phone.launchApp({ family: FAMILY });
   await serveReadings(phone, RECOVERY_MGDL, { trend: 'FortyFiveUp', ageMin: 2 });
   await startCheckedNight(phone);
   await captureWithText(phone, '100 in 20 min', 'normal');
@@ -57,7 +57,7 @@ test('normal, end confirmation, no forecast and old reading', async ({ phone }) 
 });
 
 test('waiting, checklist not run and future readings', async ({ phone }) => {
-  await phone.launch();
+  await phone.launchApp();
   await serveReadings(phone, []);
   await startCheckedNight(phone);
   await captureWithText(phone, 'Waiting for the first reading', 'waiting');
@@ -72,7 +72,7 @@ test('waiting, checklist not run and future readings', async ({ phone }) => {
 });
 
 test('offline, token refused, gap and unplugged', async ({ phone }) => {
-  await phone.launch({ family: FAMILY });
+  await phone.launchApp({ family: FAMILY });
   await startCheckedNight(phone);
   await phone.setScenario('steady');
   await phone.setScenario('outage');
@@ -93,7 +93,7 @@ test('offline, token refused, gap and unplugged', async ({ phone }) => {
 });
 
 test('snoozed, smart snooze and large text', async ({ phone }) => {
-  await phone.launch({
+  await phone.launchApp({
     family: { treatments: [{ type: 'fastCarbs', amount: 15, unit: 'g', ageMin: 14 }] },
   });
   await serveReadings(phone, RECOVERY_MGDL.slice(0, 17), { trend: 'FortyFiveDown' });
@@ -113,7 +113,7 @@ test('snoozed, smart snooze and large text', async ({ phone }) => {
 });
 
 test('mmol/L, a long name and a small phone', async ({ phone }) => {
-  await phone.launch({
+  await phone.launchApp({
     family: { ...FAMILY, personName: LONG_PERSON_NAME, settings: { unit: 'mmol' } },
     phone: { uses24HourClock: false },
   });

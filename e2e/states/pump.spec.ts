@@ -17,7 +17,7 @@ const FAMILY = {
 
 test('nothing entered', async ({ phone, page }) => {
   const family = { pumpReading: null, pumpAgeHours: null, sensorAgeHours: null };
-  await phone.launch({ path: '/pump', family });
+  await phone.launchApp({ path: '/pump', family });
   await expect(page.getByText('How much is in the pump?')).toBeVisible();
   await captureState(phone, 'pump-nothing-entered');
 
@@ -32,7 +32,7 @@ test('nothing entered', async ({ phone, page }) => {
 });
 
 test('enough, sheets and undo', async ({ phone, page }) => {
-  await phone.launch({ path: '/pump', family: FAMILY });
+  await phone.launchApp({ path: '/pump', family: FAMILY });
   await expect(page.getByText('26 U above your 20 U minimum')).toBeVisible();
   await captureState(phone, 'pump-enough-sensor-due');
 
@@ -46,6 +46,8 @@ test('enough, sheets and undo', async ({ phone, page }) => {
   await captureState(phone, 'pump-update-sheet-error');
 
   await phone.pressButton('Close');
+  await captureState(phone, 'pump-update-sheet-discard');
+  await phone.pressButton('Leave');
   await phone.pressButton('Pump changed now');
   await expect(page.getByText('Site only, same insulin')).toBeVisible();
   await captureState(phone, 'pump-change-sheet');
@@ -57,7 +59,7 @@ test('enough, sheets and undo', async ({ phone, page }) => {
 
 test('old pump reading', async ({ phone, page }) => {
   const family = { pumpReading: { insulinU: 50, ageMin: 14 * 60 }, pumpAgeHours: 69 };
-  await phone.launch({ path: '/pump', family });
+  await phone.launchApp({ path: '/pump', family });
   await expect(page.getByText('Pump last read 14 h ago')).toBeVisible();
   await captureState(phone, 'pump-old-reading');
 });
@@ -65,7 +67,7 @@ test('old pump reading', async ({ phone, page }) => {
 test('expired pump reading and overdue', async ({ phone, page }) => {
   const pumpReading = { insulinU: 50, ageMin: 27 * 60 };
   const family = { pumpReading, pumpAgeHours: 77, sensorAgeHours: 14 * 24 };
-  await phone.launch({ path: '/pump', family });
+  await phone.launchApp({ path: '/pump', family });
   await expect(page.getByText('overdue', { exact: true })).toHaveCount(2);
   await captureState(phone, 'pump-expired-reading-overdue');
 });
@@ -75,7 +77,7 @@ test('short, with many doses', async ({ phone, page }) => {
     createSeedDose(amount, 500 - index * 90),
   );
   const family = { pumpReading: { insulinU: 42, ageMin: 560 }, treatments };
-  await phone.launch({ path: '/pump', family });
+  await phone.launchApp({ path: '/pump', family });
   await expect(page.getByText('0.05 U short of your 20 U minimum')).toBeVisible();
   await captureState(phone, 'pump-short');
 
@@ -88,7 +90,7 @@ test('negative, then unreadable', async ({ phone, page }) => {
     pumpReading: { insulinU: 30, ageMin: 60 },
     treatments: [createSeedDose(45, 20)],
   };
-  await phone.launch({ path: '/pump', family });
+  await phone.launchApp({ path: '/pump', family });
   await expect(page.getByText('More is logged than the pump held')).toBeVisible();
   await captureState(phone, 'pump-negative');
 
@@ -96,14 +98,14 @@ test('negative, then unreadable', async ({ phone, page }) => {
     const key = Object.keys(localStorage).find((name) => name.startsWith('treatment:'));
     localStorage.setItem(key, '{"version":1,"da');
   });
-  await phone.relaunch('/pump');
+  await phone.relaunchApp('/pump');
   await phone.pressButton('Close');
   await expect(page.getByText('The count is unknown')).toBeVisible();
   await captureState(phone, 'pump-unreadable-treatment');
 });
 
 test('during a night', async ({ phone, page }) => {
-  await phone.launch({ family: FAMILY });
+  await phone.launchApp({ family: FAMILY });
   await phone.startNight();
   await phone.pressButton('Checklist');
   await page.getByRole('tab', { name: 'Pump' }).click();
@@ -113,9 +115,9 @@ test('during a night', async ({ phone, page }) => {
 
 test('small phone', async ({ phone, page }) => {
   const family = { ...FAMILY, personName: LONG_PERSON_NAME, settings: { unit: 'mmol' } };
-  await phone.launch({ path: '/pump', family, phone: { uses24HourClock: false } });
+  await phone.launchApp({ path: '/pump', family, phone: { uses24HourClock: false } });
   await switchToSmallPhone(phone);
-  await phone.relaunch('/pump');
+  await phone.relaunchApp('/pump');
   await expect(page.getByText('Left now')).toBeVisible();
   await captureState(phone, 'pump-small');
 

@@ -24,7 +24,7 @@ const EDITOR_TITLES = [
 ];
 
 test('list and About', async ({ phone, page }) => {
-  await phone.launch({ path: '/settings' });
+  await phone.launchApp({ path: '/settings' });
   await expect(page.getByText('70 mg/dL')).toBeVisible();
   await captureState(phone, 'settings-top');
   await page.getByText('Longest snooze').scrollIntoViewIfNeeded();
@@ -38,7 +38,7 @@ test('list and About', async ({ phone, page }) => {
 });
 
 test('each editor', async ({ phone, page }) => {
-  await phone.launch({ path: '/settings' });
+  await phone.launchApp({ path: '/settings' });
   for (const title of EDITOR_TITLES) {
     await phone.pressButton(new RegExp(`^${title}`));
     await expect(page.getByRole('dialog', { name: title })).toBeVisible();
@@ -49,7 +49,7 @@ test('each editor', async ({ phone, page }) => {
 
 test('mmol/L and an invalid threshold', async ({ phone, page }) => {
   const family = { personName: LONG_PERSON_NAME, settings: { unit: 'mmol' as const } };
-  await phone.launch({ path: '/settings', family });
+  await phone.launchApp({ path: '/settings', family });
   await expect(page.getByText('13.9 mmol/L')).toBeVisible();
   await captureState(phone, 'settings-mmol');
 
@@ -66,7 +66,7 @@ test('mmol/L and an invalid threshold', async ({ phone, page }) => {
 });
 
 test('an invalid threshold above the keyboard', async ({ phone, page }) => {
-  await phone.launch({ path: '/settings' });
+  await phone.launchApp({ path: '/settings' });
   await switchToSmallPhone(phone);
   await phone.pressButton(/^Urgent low/);
   await page.setViewportSize({ width: 320, height: 315 });
@@ -77,7 +77,7 @@ test('an invalid threshold above the keyboard', async ({ phone, page }) => {
 });
 
 test('large text', async ({ phone, page }) => {
-  await phone.launch({ path: '/settings' });
+  await phone.launchApp({ path: '/settings' });
   await switchToLargeText(phone);
   await captureState(phone, 'settings-large-text');
   await phone.pressButton(/^Urgent low/);
@@ -86,7 +86,7 @@ test('large text', async ({ phone, page }) => {
 });
 
 test('during a night', async ({ phone, page }) => {
-  await phone.launch();
+  await phone.launchApp();
   await phone.startNight();
   await phone.pressButton('Checklist');
   await page.getByRole('tab', { name: 'Settings' }).click();

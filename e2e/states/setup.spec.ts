@@ -21,13 +21,13 @@ async function fillSource({ page, sourceUrl }: PreviewPhone) {
 }
 
 async function openSourceStep(phone: PreviewPhone) {
-  await phone.launch({ family: null, path: '/setup' });
+  await phone.launchApp({ family: null, path: '/setup' });
   await phone.page.getByLabel('Their name').fill('Maya');
   await phone.pressButton('Continue');
 }
 
 test('welcome to night', async ({ phone, page }) => {
-  await phone.launch({ family: null });
+  await phone.launchApp({ family: null });
   await captureWithText(phone, 'Sleep well.', 'welcome');
 
   await phone.pressButton('Get started');
@@ -89,7 +89,7 @@ test('source answers', async ({ phone }) => {
 });
 
 test('small phone', async ({ phone, page }) => {
-  await phone.launch({ family: null });
+  await phone.launchApp({ family: null });
   await switchToSmallPhone(phone);
   await captureWithText(phone, 'Sleep well.', 'welcome-small');
 
@@ -105,7 +105,7 @@ test('small phone', async ({ phone, page }) => {
 });
 
 test('large text', async ({ phone }) => {
-  await phone.launch({ family: null });
+  await phone.launchApp({ family: null });
   await switchToLargeText(phone);
   await captureWithText(phone, 'Sleep well.', 'welcome-large-text');
   await phone.pressButton('Get started');
@@ -113,7 +113,7 @@ test('large text', async ({ phone }) => {
 });
 
 test('person settings', async ({ phone, page }) => {
-  await phone.launch({ path: '/person' });
+  await phone.launchApp({ path: '/person' });
   await captureWithText(phone, 'Person and pump', 'settings-person');
 
   await page.getByLabel('Their name').fill('Leo');
@@ -122,7 +122,7 @@ test('person settings', async ({ phone, page }) => {
 });
 
 test('source settings', async ({ phone, page }) => {
-  await phone.launch({ path: '/source' });
+  await phone.launchApp({ path: '/source' });
   await captureWithText(phone, 'Not tested yet', 'settings-source');
 
   await phone.startNight();

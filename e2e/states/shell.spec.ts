@@ -7,7 +7,7 @@ import { test } from '../support/fixtures';
 declare const emberwatchPreview: Preview;
 
 test('splash', async ({ phone, page }) => {
-  await phone.launch();
+  await phone.launchApp();
   // The preview publishes itself before the first render. Its data then never finishes loading.
   await page.addInitScript(() => {
     let stalledPreview: Preview | undefined;
@@ -25,7 +25,7 @@ test('splash', async ({ phone, page }) => {
 });
 
 test('unexpected error', async ({ phone, page }) => {
-  await phone.launch();
+  await phone.launchApp();
   await page.evaluate(() => {
     emberwatchPreview.runtime.services.clock.uses24HourClock = () => {
       throw new Error('uses24HourClock failed');
@@ -39,18 +39,18 @@ test('unexpected error', async ({ phone, page }) => {
 });
 
 test('unknown link', async ({ phone, page }) => {
-  await phone.launch({ path: '/no-such-screen' });
+  await phone.launchApp({ path: '/no-such-screen' });
   await expect(page.getByText('That link doesn’t lead anywhere')).toBeVisible();
   await captureState(phone, 'app-unknown-link');
 });
 
 test('unreadable stored data', async ({ phone, page }) => {
-  await phone.launch();
+  await phone.launchApp();
   await page.evaluate(() => {
     localStorage.setItem('settings', '{"version":1,"da');
     localStorage.setItem('supplies', '{"version":1,"da');
   });
-  await phone.relaunch();
+  await phone.relaunchApp();
   await expect(page.getByText('Some data couldn’t be read')).toBeVisible();
   await captureState(phone, 'app-unreadable-data');
 });

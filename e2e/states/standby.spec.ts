@@ -12,7 +12,7 @@ import {
 } from '../support/householdSteps';
 
 test.beforeEach(async ({ phone, page }) => {
-  await phone.launch({ family: null, path: '/household' });
+  await phone.launchApp({ family: null, path: '/household' });
   await submitJoinForm(phone, await joinSecondPhone(page, null), 'Alex’s phone');
   await updateSecondPhone(page, { monitoringState: 'monitoring' });
   await phone.pressButton('Start standby');

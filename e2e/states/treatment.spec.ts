@@ -23,7 +23,7 @@ async function enterAmount(page: Page, text: string): Promise<void> {
 }
 
 test('each type', async ({ phone, page }) => {
-  await phone.launch({ path: '/treatment' });
+  await phone.launchApp({ path: '/treatment' });
   await expect(page.getByText('grams of carbs')).toBeVisible();
   await captureState(phone, 'treatment-empty');
 
@@ -49,7 +49,7 @@ test('each type', async ({ phone, page }) => {
 });
 
 test('errors and questions', async ({ phone, page }) => {
-  await phone.launch({ path: '/treatment' });
+  await phone.launchApp({ path: '/treatment' });
   await enterAmount(page, '4.5.1');
   await page.getByRole('textbox', { name: 'Note' }).fill('Apple juice. '.repeat(20));
   await phone.pressButton('Save');
@@ -82,7 +82,7 @@ test('errors and questions', async ({ phone, page }) => {
 });
 
 test('edit, back-dated dose and unknown id', async ({ phone, page }) => {
-  await phone.launch({ family: { treatments: [DOSE] }, path: '/history' });
+  await phone.launchApp({ family: { treatments: [DOSE] }, path: '/history' });
   await phone.pressButton(/^Correction insulin 4 U/);
   await enterAmount(page, '2.5');
   await expect(page.getByText('47.5 U')).toBeVisible();
@@ -94,13 +94,13 @@ test('edit, back-dated dose and unknown id', async ({ phone, page }) => {
   await expect(page.getByText(/Given before the pump reading/)).toBeVisible();
   await captureState(phone, 'treatment-back-dated');
 
-  await phone.relaunch('/treatment?id=unknown');
+  await phone.relaunchApp('/treatment?id=unknown');
   await expect(page.getByText('That treatment isn’t here')).toBeVisible();
   await captureState(phone, 'treatment-not-found');
 });
 
 test('during a snoozed alert', async ({ phone, page }) => {
-  await phone.launch({ family: { treatments: [DOSE] } });
+  await phone.launchApp({ family: { treatments: [DOSE] } });
   await phone.startNight();
   await phone.setScenario('falling');
   await phone.advanceClock(MINUTE_MS);
@@ -116,7 +116,7 @@ test('during a snoozed alert', async ({ phone, page }) => {
 });
 
 test('small phone', async ({ phone, page }) => {
-  await phone.launch({
+  await phone.launchApp({
     family: {
       personName: LONG_PERSON_NAME,
       settings: { unit: 'mmol' },
@@ -133,7 +133,7 @@ test('small phone', async ({ phone, page }) => {
   await page.getByText(/Treatments stay on this phone/).scrollIntoViewIfNeeded();
   await captureState(phone, 'treatment-small-picker');
 
-  await phone.relaunch('/history');
+  await phone.relaunchApp('/history');
   await phone.pressButton(/^Correction insulin 4 U/);
   await expect(page.getByText('No pump reading yet', { exact: true })).toBeVisible();
   await captureState(phone, 'treatment-small-edit');

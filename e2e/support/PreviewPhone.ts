@@ -48,7 +48,7 @@ export class PreviewPhone {
     return getFeedReadingsUrl(this.addresses.sourceOrigin, this.feedId);
   }
 
-  async launch({
+  async launchApp({
     family = {},
     phone = {},
     backendUrl = this.addresses.backendUrl,
@@ -69,17 +69,17 @@ export class PreviewPhone {
     const session = await this.page.context().newCDPSession(this.page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
 
-    await this.relaunch(path);
+    await this.relaunchApp(path);
     if (family === null) {
       await this.page.evaluate(() => emberwatchPreview.updateFeed('steady'));
       return;
     }
     await this.page.evaluate((options) => emberwatchPreview.loadFamily(options), family);
-    await this.relaunch(path);
+    await this.relaunchApp(path);
   }
 
   /** Loads the app again with its stored data. */
-  async relaunch(path = '/'): Promise<void> {
+  async relaunchApp(path = '/'): Promise<void> {
     await this.page.goto(path);
     await this.page.waitForFunction(() => Boolean(document.querySelector('#root > *')));
     await expect(this.page.getByRole('progressbar', { name: 'Opening Emberwatch' })).toBeHidden();

@@ -27,7 +27,7 @@ export function PumpChangeSheet({ isOpen, onClose }: PumpChangeSheetProps): Reac
 function PumpChangeForm({ onSaved }: { onSaved: () => void }): ReactElement {
   const { recordPumpChange } = useRuntime().stores.supplies.getState();
   const { reservoirU } = useSupplies();
-  const { fieldProps, submitForm } = usePumpUnitsForm(formatInsulinAmount(reservoirU));
+  const { fieldProps, isDirty, submitForm } = usePumpUnitsForm(formatInsulinAmount(reservoirU));
   const { status, saveChange } = useSupplySave(onSaved);
 
   function saveRefill(insulinU: number): Promise<void> {
@@ -41,6 +41,7 @@ function PumpChangeForm({ onSaved }: { onSaved: () => void }): ReactElement {
 
   return (
     <SheetBody
+      isDirty={isDirty}
       footer={
         <>
           <SaveButton

@@ -27,7 +27,7 @@ function PumpReadingForm({ onSaved }: { onSaved: () => void }): ReactElement {
   const { enterPumpReading } = useRuntime().stores.supplies.getState();
   const count = useInsulinCount();
   // The field starts empty: a prefilled count could be saved without looking at the pump.
-  const { fieldProps, submitForm } = usePumpUnitsForm('');
+  const { fieldProps, isDirty, submitForm } = usePumpUnitsForm('');
   const { status, saveChange } = useSupplySave(onSaved);
 
   function saveReading(insulinU: number): Promise<void> {
@@ -37,6 +37,7 @@ function PumpReadingForm({ onSaved }: { onSaved: () => void }): ReactElement {
 
   return (
     <SheetBody
+      isDirty={isDirty}
       footer={
         <SaveButton label="Save reading" status={status} onPress={() => submitForm(saveReading)} />
       }

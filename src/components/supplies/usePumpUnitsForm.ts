@@ -16,6 +16,7 @@ interface PumpUnitsForm {
     onChangeText: (text: string) => void;
     onStep: (direction: 1 | -1) => void;
   };
+  isDirty: boolean;
   /** Calls `onValid` with the parsed units, or shows the field's error. */
   submitForm: (onValid: (insulinU: number) => Promise<void>) => void;
 }
@@ -41,6 +42,7 @@ export function usePumpUnitsForm(initialText: string): PumpUnitsForm {
       onChangeText: field.onChange,
       onStep: stepUnits,
     },
+    isDirty: field.value !== initialText,
     submitForm: (onValid) => {
       // On a small phone the keyboard leaves no room for the error below the field.
       Keyboard.dismiss();

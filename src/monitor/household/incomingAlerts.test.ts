@@ -70,7 +70,7 @@ describe('push', () => {
     harness.backend.setFault('unavailable', ['acknowledgePush']);
     harness.sync.acknowledgeIncomingAlert();
     await harness.advanceTime(MINUTE_MS);
-    const { getHousehold } = await harness.relaunch();
+    const { getHousehold } = await harness.relaunchApp();
     expect(getHousehold().incomingAlert).toBeNull();
   });
 
@@ -122,7 +122,7 @@ describe('silent monitoring phone', () => {
     await harness.advanceTime(20 * MINUTE_MS);
     harness.sync.acknowledgeIncomingAlert();
     await harness.advanceTime(MINUTE_MS);
-    const { getHousehold, setMode } = await harness.relaunch();
+    const { getHousehold, setMode } = await harness.relaunchApp();
     await setMode('standby');
     expect(getHousehold().incomingAlert).toBeNull();
   });

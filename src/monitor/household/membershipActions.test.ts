@@ -18,7 +18,7 @@ describe('creating and joining', () => {
   });
 
   test('restores the membership after a relaunch', async () => {
-    const { getHousehold } = await (await launchAsMember()).relaunch();
+    const { getHousehold } = await (await launchAsMember()).relaunchApp();
     expect(getHousehold().membership).toEqual({ id: 'household-1', code: 'K7M4RX' });
   });
 
@@ -56,7 +56,7 @@ describe('device id', () => {
     const firstLaunch = await launchAsMember();
     const { secureStorage } = firstLaunch.services;
     secureStorage.readFailure = failure;
-    const { getHousehold, advanceTime } = await firstLaunch.relaunch();
+    const { getHousehold, advanceTime } = await firstLaunch.relaunchApp();
     secureStorage.readFailure = 'none';
     await advanceTime(MINUTE_MS);
     expect(secureStorage.writeCount).toBe(1);
@@ -87,7 +87,7 @@ describe('renaming and removing', () => {
     const harness = await launchAsMember();
     harness.backend.removeCurrentPhone();
     await harness.advanceTime(15 * SECOND_MS);
-    const { getHousehold } = await harness.relaunch();
+    const { getHousehold } = await harness.relaunchApp();
     expect(getHousehold()).toMatchObject({ membership: null, wasRemoved: true, members: [] });
   });
 
@@ -111,7 +111,7 @@ describe('leaving', () => {
     const harness = await launchAsMember();
     harness.backend.setFault('unavailable');
     await harness.sync.leaveHousehold();
-    const { backend, advanceTime } = await harness.relaunch();
+    const { backend, advanceTime } = await harness.relaunchApp();
     await advanceTime(SECOND_MS);
     backend.setFault(null);
     await advanceTime(MINUTE_MS);

@@ -93,7 +93,7 @@ export function createDeviceOutputs(
     // A paused Android app runs no timers, so even a test sound needs the service in order to end.
     const needsTimers = isActive || targets.isTestSoundActive;
     // Each start restarts whichever background mechanism has stopped.
-    if (needsTimers) backgroundService.invalidate();
+    if (needsTimers) backgroundService.invalidateValue();
     backgroundService.setValue(needsTimers);
     return { isSoundFailing };
   }
@@ -101,7 +101,9 @@ export function createDeviceOutputs(
   return {
     applyTargets,
     invalidateOnForeground: () => {
-      [brightness, keepAwake, backgroundService, watchdog].forEach((output) => output.invalidate());
+      [brightness, keepAwake, backgroundService, watchdog].forEach((output) =>
+        output.invalidateValue(),
+      );
     },
     isToneFailing: tone.isFailing,
     waitForNotification: () =>

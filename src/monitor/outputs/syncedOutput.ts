@@ -4,7 +4,7 @@ interface SyncedOutput<Value> {
   /** Applies `value` when it differs from the last one, or when that one may not be in effect. */
   setValue: (value: Value) => void;
   /** Makes the next setValue apply its value even if it is unchanged. */
-  invalidate: () => void;
+  invalidateValue: () => void;
   /** Resolves when the latest call to the service has settled. */
   waitUntilApplied: () => Promise<void>;
 }
@@ -34,7 +34,7 @@ export function createSyncedOutput<Value>(
       isInvalid = false;
       latestCall = callService(value);
     },
-    invalidate: () => {
+    invalidateValue: () => {
       isInvalid = true;
     },
     waitUntilApplied: () => latestCall,

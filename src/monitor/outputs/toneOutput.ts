@@ -34,11 +34,11 @@ export function createToneOutput(audio: AudioService): ToneOutput {
     setVolume: (volume, now) => {
       if (volume > 0) {
         unconfirmedSince ??= now;
-        player.invalidate();
+        player.invalidateValue();
       } else {
         unconfirmedSince = null;
         wasRejected = false;
-        if (isPlaying()) player.invalidate();
+        if (isPlaying()) player.invalidateValue();
       }
       player.setValue(volume);
     },

@@ -218,3 +218,13 @@ describe('change dates', () => {
     expect(screen.queryByText(SAVE_FAILED_MESSAGE)).toBeNull();
   });
 });
+
+test('asks before closing a sheet with typed units', async () => {
+  await openPumpScreen();
+  await pressButton('Update from pump');
+  await fillField('Units in the pump', '41');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+});

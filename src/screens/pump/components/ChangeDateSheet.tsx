@@ -39,7 +39,8 @@ function ChangeDateForm({ kind, onSaved }: ChangeDateFormProps): ReactElement {
   const supplies = useSupplies();
   const now = useNow(MINUTE_MS);
   const formatTime = useDayAndTimeFormat();
-  const [draftAt, setDraftAt] = useState(supplies[`${kind}ChangedAt`] ?? now);
+  const [selectedAt, setSelectedAt] = useState<number | null>(null);
+  const draftAt = selectedAt ?? supplies[`${kind}ChangedAt`] ?? now;
   const { status, saveChange } = useSupplySave(onSaved);
   // Android's time picker ignores maximumValue.
   const isInFuture = draftAt > now;
@@ -50,14 +51,17 @@ function ChangeDateForm({ kind, onSaved }: ChangeDateFormProps): ReactElement {
   }
 
   return (
-    <SheetBody footer={<SaveButton label="Save date" status={status} onPress={saveDate} />}>
+    <SheetBody
+      isDirty={selectedAt !== null}
+      footer={<SaveButton label="Save date" status={status} onPress={saveDate} />}
+    >
       <DateTimeField
         label="Changed"
         mode="datetime"
         value={draftAt}
         valueText={formatTime(draftAt)}
         maximumValue={now}
-        onChange={setDraftAt}
+        onChange={setSelectedAt}
         hint={kind === 'pump' ? PUMP_DATE_HINT : undefined}
         error={isInFuture ? FUTURE_DATE_MESSAGE : undefined}
         isInitiallyOpen
