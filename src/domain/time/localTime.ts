@@ -52,7 +52,7 @@ export function formatCalendarDate(at: number, now: number): string {
 }
 
 /** Returns "today", "yesterday", "tomorrow", a weekday within 6 days of `now`, or a calendar date. */
-export function formatRelativeDay(at: number, now: number): string {
+function formatRelativeDay(at: number, now: number): string {
   const dayOffset = differenceInCalendarDays(at, now);
   if (dayOffset === 0) return 'today';
   if (dayOffset === -1) return 'yesterday';

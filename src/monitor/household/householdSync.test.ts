@@ -17,9 +17,9 @@ describe('state reports', () => {
   });
 
   test('are sent on launch', async () => {
-    const { backend, relaunch } = await launchAsMember();
+    const { backend, relaunchApp } = await launchAsMember();
     backend.reports.length = 0;
-    await relaunch();
+    await relaunchApp();
     expect(backend.reports).toHaveLength(1);
   });
 
@@ -89,11 +89,11 @@ describe('state reports', () => {
 
 describe('member list', () => {
   test('keeps the last-known list after an offline relaunch', async () => {
-    const { backend, sync, relaunch } = await launchAsMember();
+    const { backend, sync, relaunchApp } = await launchAsMember();
     backend.addPhone();
     await sync.refreshMembers();
     backend.setFault('unavailable');
-    const { getHousehold } = await relaunch();
+    const { getHousehold } = await relaunchApp();
     expect(getHousehold().connection).toBe('offline');
     expect(getHousehold().members[1]?.label).toBe('Sam’s phone');
   });
@@ -109,13 +109,13 @@ describe('member list', () => {
   });
 
   test('persists that a phone was unplugged during a night', async () => {
-    const { backend, advanceTime, relaunch } = await launchAsMember('monitoring');
+    const { backend, advanceTime, relaunchApp } = await launchAsMember('monitoring');
     const memberId = backend.addPhone();
     await advanceTime(MINUTE_MS);
     backend.updatePhone(memberId, { charging: false });
     await advanceTime(MINUTE_MS);
     backend.setFault('unavailable');
-    expect((await relaunch()).getHousehold().members[1]?.charging).toBe(false);
+    expect((await relaunchApp()).getHousehold().members[1]?.charging).toBe(false);
   });
 });
 

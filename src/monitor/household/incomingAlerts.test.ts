@@ -43,9 +43,9 @@ describe('push', () => {
   });
 
   test('survives an offline relaunch', async () => {
-    const { backend, getHousehold, relaunch } = await launchWithPush();
+    const { backend, getHousehold, relaunchApp } = await launchWithPush();
     backend.setFault('unavailable');
-    const relaunched = await relaunch();
+    const relaunched = await relaunchApp();
     expect(relaunched.getHousehold().incomingAlert).toEqual(getHousehold().incomingAlert);
   });
 
