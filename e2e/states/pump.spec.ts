@@ -47,7 +47,7 @@ test('enough, sheets and undo', async ({ phone, page }) => {
 
   await phone.pressButton('Close');
   await captureState(phone, 'pump-update-sheet-discard');
-  await phone.pressButton('Leave');
+  await phone.pressButton('Discard changes');
   await phone.pressButton('Pump changed now');
   await expect(page.getByText('Site only, same insulin')).toBeVisible();
   await captureState(phone, 'pump-change-sheet');

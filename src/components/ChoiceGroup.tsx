@@ -46,7 +46,7 @@ export function ChoiceGroup<Value extends string | number>({
             aria-checked={isSelected}
             aria-label={choice.label}
             onPress={() => onChange(choice.value)}
-            className={`min-w-11 grow flex-row items-center justify-center gap-1.5 rounded-control border px-2 py-1.5 active:opacity-70 ${LAYOUT_CLASS_NAMES[layout]} ${fillClassName}`}
+            className={`min-w-11 grow flex-row flex-wrap content-center items-center justify-center gap-x-1.5 rounded-control border px-2 py-1.5 active:opacity-70 ${LAYOUT_CLASS_NAMES[layout]} ${fillClassName}`}
           >
             {choice.icon && <Icon icon={choice.icon} color={color} />}
             <AppText weight="bold" color={color} className="shrink text-center">

@@ -10,7 +10,7 @@ interface ListRowProps {
   title: string;
   detail?: string;
   icon?: LucideIcon;
-  /** Secondary text at the trailing edge, such as a setting's value. */
+  /** A setting's value. It moves below the detail when the row is too narrow for both. */
   value?: string;
   /** Custom content at the trailing edge. */
   trailing?: ReactNode;
@@ -30,21 +30,23 @@ export function ListRow({
   const content = (
     <View className="min-h-[60px] flex-row items-center gap-3 px-4 py-2.5">
       {icon && <IconTile icon={icon} />}
-      <View className="flex-1">
-        <AppText weight="bold">{title}</AppText>
-        {detail !== undefined && (
-          <AppText variant="detail" color="textSecondary">
-            {detail}
-          </AppText>
-        )}
-      </View>
-      <View className="max-w-[45%] flex-row items-center gap-1">
-        {value !== undefined && (
-          <AppText color="textSecondary" isTabular className="shrink text-right">
-            {value}
-          </AppText>
-        )}
-        {trailing}
+      <View className="flex-1 flex-row items-center gap-1">
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+          <View className="shrink grow">
+            <AppText weight="bold">{title}</AppText>
+            {detail !== undefined && (
+              <AppText variant="detail" color="textSecondary">
+                {detail}
+              </AppText>
+            )}
+          </View>
+          {value !== undefined && (
+            <AppText color="textSecondary" isTabular className="shrink">
+              {value}
+            </AppText>
+          )}
+        </View>
+        {trailing !== undefined && <View className="max-w-[55%] pl-2">{trailing}</View>}
         {onPress && <Icon icon={ChevronRight} color="textSecondary" />}
       </View>
     </View>

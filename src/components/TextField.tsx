@@ -25,7 +25,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
-  const idleBorderClassName = isFocused ? 'border-accent' : 'border-border';
+  const idleBorderClassName = isFocused ? 'border-textSecondary' : 'border-border';
 
   return (
     <Field label={label} hint={hint} error={error}>

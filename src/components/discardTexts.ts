@@ -2,6 +2,6 @@
 export const DISCARD_TEXTS = {
   title: 'Leave without saving?',
   message: 'What you entered here will be lost.',
-  confirmLabel: 'Leave',
+  confirmLabel: 'Discard changes',
   cancelLabel: 'Keep editing',
 };

@@ -52,6 +52,13 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test('omits the reason for a dose that was logged over a day ago', async () => {
+  await renderHistory({ treatments: [{ ...DOSE, ageMin: 25 * 60 }] });
+
+  expect(screen.getByText('Correction insulin')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Not counted/)).not.toBeOnTheScreen();
+});
+
 test('shows an edit on return from the editor', async () => {
   await renderHistory({ treatments: [DOSE] });
   await pressButton(/^Correction insulin 4 U/);

@@ -45,7 +45,7 @@ describe('primary carer without a household', () => {
     await pressButton('Join with a code');
     await fillField('Invite code', 'K7M');
     await pressButton('Back');
-    await pressButton('Leave');
+    await pressButton('Discard changes');
     expect(screen.getByRole('button', { name: 'Create a household' })).toBeOnTheScreen();
   });
 

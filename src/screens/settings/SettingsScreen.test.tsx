@@ -59,7 +59,7 @@ describe('closing an editor with a typed value', () => {
   test('discards the value after "Leave"', async () => {
     await closeDirtyEditor();
 
-    await pressButton('Leave');
+    await pressButton('Discard changes');
 
     expect(screen.getByText('250 mg/dL')).toBeOnTheScreen();
   });

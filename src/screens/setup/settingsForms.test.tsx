@@ -88,7 +88,7 @@ describe('Person and pump', () => {
     await fillField('Their name', 'Leo');
 
     await pressButton('Back');
-    await pressButton('Leave');
+    await pressButton('Discard changes');
 
     expect(app.getPathname()).toBe('/');
     expect(app.runtime.stores.settings.getState().profile.personName).toBe('Maya');

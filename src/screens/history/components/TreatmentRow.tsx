@@ -9,7 +9,7 @@ import { Icon, IconTile } from '../../../components/Icon';
 import { TREATMENT_TYPE_ICONS } from '../../../components/treatments/treatmentIcons';
 import { type DoseStatus, getDoseStatus } from '../../../domain/insulin/insulinCount';
 import { getCurrentSnapshot } from '../../../domain/supplies/supplies';
-import { HOUR_MS } from '../../../domain/time/durations';
+import { DAY_MS, HOUR_MS } from '../../../domain/time/durations';
 import { formatElapsedTime } from '../../../domain/time/formatDuration';
 import { formatClockTime } from '../../../domain/time/localTime';
 import { formatTreatmentAmount } from '../../../domain/treatments/formatTreatment';
@@ -20,6 +20,8 @@ import { use24HourClock, useTimeSelector } from '../../../hooks/useTime';
 
 /** Older rows show only their clock time, so they never re-render as time passes. */
 const MAX_ELAPSED_TIME_AGE_MS = 8 * HOUR_MS;
+/** Every older dose precedes the pump reading, so the reason would repeat on each row. */
+const MAX_UNCOUNTED_REASON_AGE_MS = DAY_MS;
 
 const UNCOUNTED_REASONS: Record<DoseStatus, string | null> = {
   counted: null,
@@ -34,7 +36,7 @@ export const TreatmentRow = memo(function TreatmentRow({
 }: {
   treatment: Treatment;
 }): ReactElement {
-  const { id, type, givenAt, note } = treatment;
+  const { id, type, givenAt, createdAt, note } = treatment;
   const doseStatus = useStore(useRuntime().stores.supplies, ({ supplies }) =>
     getDoseStatus(treatment, getCurrentSnapshot(supplies)),
   );
@@ -45,7 +47,9 @@ export const TreatmentRow = memo(function TreatmentRow({
   const title = TREATMENT_TYPE_LABELS[type];
   const amount = formatTreatmentAmount(treatment);
   const detail = [clockTime, elapsedTime, note].filter(Boolean).join(' · ');
-  const uncountedReason = UNCOUNTED_REASONS[doseStatus];
+  const uncountedReason = useTimeSelector((now) =>
+    now - createdAt < MAX_UNCOUNTED_REASON_AGE_MS ? UNCOUNTED_REASONS[doseStatus] : null,
+  );
 
   return (
     <Pressable

@@ -55,6 +55,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         onPress={() => navigation.navigate(routeName)}
         className="min-h-14 flex-1 items-center justify-center gap-1 pt-1.5 active:opacity-60"
       >
+        {isCurrent && <View className="absolute top-0 h-[3px] w-7 rounded-b-full bg-accent" />}
         <Icon icon={icon} color={color} size={23} />
         <AppText variant="caption" weight="bold" color={color} numberOfLines={1}>
           {label}
