@@ -38,6 +38,8 @@ module.exports = {
   projects: [nodeProject, createPlatformProject('ios'), createPlatformProject('android')],
   // Jest's default is one worker on two cores. Over four could exhaust PostgreSQL's connections.
   maxWorkers: Math.min(4, availableParallelism()),
+  // Each screen suite leaves React Native's modules in its worker's heap.
+  workerIdleMemoryLimit: '1GB',
   // The first test of a screen suite also transforms and loads every route.
   testTimeout: 120_000,
 };
