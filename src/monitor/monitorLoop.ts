@@ -73,6 +73,7 @@ export function createMonitorLoop(dependencies: LoopDependencies): MonitorLoop {
   /** In a night the write follows the poll. It renews `savedAt` and retries a failed write. */
   function startCycle(now: number): void {
     cycleStartedAt = now;
+    void stores.settings.getState().retryFailedReads();
     const { mode, hasSaveFailed } = getState();
     if (mode === 'monitoring') void startPoll();
     else if (mode === 'standby' || hasSaveFailed) void saveState();

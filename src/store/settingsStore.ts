@@ -32,6 +32,8 @@ interface SettingsState {
   source: GlucoseSource | null;
   sourceToken: string;
   loadSettings: () => Promise<void>;
+  /** Loads each value whose read has failed so far. Never rejects. */
+  retryFailedReads: () => Promise<void>;
   /** Merges `changes` into the settings. Rejects when the result violates settingsSchema. */
   saveSettings: (changes: Partial<Settings>) => Promise<void>;
   saveProfile: (profile: Profile) => Promise<void>;
@@ -44,10 +46,11 @@ interface SettingsDependencies {
   services: Pick<DeviceServices, 'secureStorage' | 'crypto'>;
   storage: VersionedStorage;
   reportProblem: (problem: StorageProblem) => void;
+  clearProblem: (key: string) => void;
 }
 
 export function createSettingsStore(dependencies: SettingsDependencies): SettingsStore {
-  const { storage, reportProblem } = dependencies;
+  const { storage, reportProblem, clearProblem } = dependencies;
   const { secureStorage, crypto } = dependencies.services;
   const enqueue = createSerialQueue();
   let currentTokenKey: string | null = null;
@@ -70,7 +73,37 @@ export function createSettingsStore(dependencies: SettingsDependencies): Setting
     return { source: value?.source ?? null, sourceToken };
   }
 
-  return createStore<SettingsState>((set, get) => ({
+  async function retrySettingsRead(): Promise<void> {
+    const settings = await storage.retryFailedRead(SETTINGS_KEY, settingsSchema);
+    if (settings === null) return;
+    store.setState({ settings });
+    clearProblem(SETTINGS_KEY);
+  }
+
+  async function retryProfileRead(): Promise<void> {
+    const profile = await storage.retryFailedRead(PROFILE_KEY, profileSchema);
+    if (profile === null) return;
+    store.setState({ profile });
+    clearProblem(PROFILE_KEY);
+  }
+
+  async function retrySourceRead(): Promise<void> {
+    const storedSource = await storage.retryFailedRead(SOURCE_KEY, storedSourceSchema);
+    if (storedSource === null) return;
+    currentTokenKey = storedSource.tokenKey;
+    store.setState({ source: storedSource.source });
+    clearProblem(SOURCE_KEY);
+  }
+
+  async function retryTokenRead(): Promise<void> {
+    if (currentTokenKey === null || store.getState().sourceToken !== '') return;
+    const sourceToken = await applyStorageTimeout(secureStorage.getItem(currentTokenKey));
+    if (sourceToken === null) return;
+    store.setState({ sourceToken });
+    clearProblem(TOKEN_KEY_PREFIX);
+  }
+
+  const store = createStore<SettingsState>((set, get) => ({
     settings: DEFAULT_SETTINGS,
     profile: null,
     source: null,
@@ -90,8 +123,19 @@ export function createSettingsStore(dependencies: SettingsDependencies): Setting
         });
       }),
 
+    retryFailedReads: () =>
+      enqueue(async () => {
+        await Promise.allSettled([
+          retrySettingsRead(),
+          retryProfileRead(),
+          retrySourceRead().then(retryTokenRead),
+        ]);
+      }),
+
     saveSettings: (changes) =>
       enqueue(async () => {
+        // After a failed read the state holds the defaults, which must not replace the stored value.
+        await retrySettingsRead();
         const settings = settingsSchema.parse({ ...get().settings, ...changes });
         await storage.writeValue(SETTINGS_KEY, settings);
         set({ settings });
@@ -117,4 +161,5 @@ export function createSettingsStore(dependencies: SettingsDependencies): Setting
         set({ source, sourceToken: token });
       }),
   }));
+  return store;
 }

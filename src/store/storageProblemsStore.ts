@@ -10,6 +10,7 @@ interface StorageProblemsState {
   /** The keys that could not be read since launch, each listed once. */
   problems: StorageProblem[];
   reportProblem: (problem: StorageProblem) => void;
+  clearProblem: (key: string) => void;
   dismissProblems: () => void;
 }
 
@@ -22,6 +23,9 @@ export function createStorageProblemsStore(): StorageProblemsStore {
       set(({ problems }) => ({
         problems: [...problems.filter(({ key }) => key !== problem.key), problem],
       }));
+    },
+    clearProblem: (key) => {
+      set(({ problems }) => ({ problems: problems.filter((problem) => problem.key !== key) }));
     },
     dismissProblems: () => set({ problems: [] }),
   }));

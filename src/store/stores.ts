@@ -25,7 +25,7 @@ export interface Stores {
 
 export function createStores(services: DeviceServices): Stores {
   const storageProblems = createStorageProblemsStore();
-  const { reportProblem } = storageProblems.getState();
+  const { reportProblem, clearProblem } = storageProblems.getState();
   const storage = createVersionedStorage(services, reportProblem);
   const treatments = createTreatmentsStore(storage, services.clock);
   const nights = createNightsStore(storage);
@@ -34,7 +34,7 @@ export function createStores(services: DeviceServices): Stores {
   return {
     storage,
     storageProblems,
-    settings: createSettingsStore({ services, storage, reportProblem }),
+    settings: createSettingsStore({ services, storage, reportProblem, clearProblem }),
     supplies: createSuppliesStore({ services, storage, treatments, history }),
     treatments,
     nights,

@@ -84,6 +84,9 @@ export function createSuppliesStore(dependencies: SuppliesDependencies): Supplie
     /** Stores the result of `transform` and returns the supplies that it replaced. */
     function updateSupplies(transform: (supplies: Supplies) => Supplies): Promise<Supplies> {
       return enqueue(async () => {
+        // After a failed read the state holds the defaults, which must not replace the stored value.
+        const storedSupplies = await storage.retryFailedRead(SUPPLIES_KEY, suppliesSchema);
+        if (storedSupplies) await publishSupplies(storedSupplies);
         const previous = get().supplies;
         const supplies = suppliesSchema.parse(transform(previous));
         await storage.writeValue(SUPPLIES_KEY, supplies);

@@ -9,7 +9,7 @@ import { decodeStoredValue, encodeStoredValue } from './storedValue';
 type ReadResult<Value> =
   { status: 'found'; value: Value } | { status: 'missing' | 'unreadable'; value: null };
 
-/** Reads never reject: they report a problem instead. Writes reject on failure or timeout. */
+/** A first read never rejects: it reports a problem instead. Writes reject on failure or timeout. */
 export interface VersionedStorage {
   /** Returns null when the keys cannot be listed. */
   listKeys: () => Promise<readonly string[] | null>;
@@ -19,6 +19,11 @@ export interface VersionedStorage {
     keys: readonly string[],
     schema: z.ZodType<Value>,
   ) => Promise<ReadResult<Value>[]>;
+  /**
+   * Reads `key` again if its last read failed, and rejects when this read fails too. Returns null
+   * when no retry was needed or it found no valid value.
+   */
+  retryFailedRead: <Value>(key: string, schema: z.ZodType<Value>) => Promise<Value | null>;
   writeValue: (key: string, value: unknown) => Promise<void>;
   removeValue: (key: string) => Promise<void>;
 }
@@ -30,6 +35,8 @@ export function createVersionedStorage(
   const writeInOrder = createOrderedWriter(backend);
   /** Unreadable keys that have no backup yet, and so must not be overwritten. */
   const protectedKeys = new Set<string>();
+  /** Keys whose last read rejected or timed out, and that have not been written since. */
+  const failedReadKeys = new Set<string>();
   /** The backup attempt in progress for a protected key. Writes that await it keep their order. */
   const pendingBackups = new Map<string, Promise<void>>();
 
@@ -80,6 +87,7 @@ export function createVersionedStorage(
       const [text = null] = await readTexts([key]);
       return decodeText(key, text, schema);
     } catch {
+      failedReadKeys.add(key);
       return markUnreadable(key, 'readFailed');
     }
   }
@@ -87,6 +95,7 @@ export function createVersionedStorage(
   async function writeText(key: string, text: string | null): Promise<void> {
     if (protectedKeys.has(key) || pendingBackups.has(key)) await backUpValue(key);
     await writeInOrder(key, text);
+    failedReadKeys.delete(key);
   }
 
   return {
@@ -108,6 +117,13 @@ export function createVersionedStorage(
         // One unreadable row rejects the whole batch, so read the keys separately.
         return Promise.all(keys.map((key) => readValue(key, schema)));
       }
+    },
+    retryFailedRead: async (key, schema) => {
+      if (!failedReadKeys.has(key)) return null;
+      const [text = null] = await readTexts([key]);
+      failedReadKeys.delete(key);
+      protectedKeys.delete(key);
+      return decodeText(key, text, schema).value;
     },
     writeValue: (key, value) => writeText(key, encodeStoredValue(value)),
     removeValue: (key) => writeText(key, null),
