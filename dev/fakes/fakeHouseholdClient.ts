@@ -66,9 +66,7 @@ function createFailure(failure: HouseholdFailure): HouseholdResult<never> {
   return { ok: false, failure };
 }
 
-export function createFakeHouseholdBackend(
-  getTime: () => number = () => Date.now(),
-): FakeHouseholdBackend {
+export function createFakeHouseholdBackend(): FakeHouseholdBackend {
   const phones = new Map<string, Phone>();
   const calls: Method[] = [];
   const reports: DeviceReport[] = [];
@@ -110,7 +108,7 @@ export function createFakeHouseholdBackend(
         if (normalizeHouseholdCode(code) !== FAKE_HOUSEHOLD.code)
           return createFailure('codeNotFound');
         if (phones.size >= MAX_MEMBER_COUNT) return createFailure('householdFull');
-        phones.set(CURRENT_MEMBER_ID, { ...device, monitoringState: 'off', lastSeen: getTime() });
+        phones.set(CURRENT_MEMBER_ID, { ...device, monitoringState: 'off', lastSeen: Date.now() });
         return createSuccess({ ...FAKE_HOUSEHOLD });
       }),
     leaveHousehold: () =>
@@ -118,14 +116,14 @@ export function createFakeHouseholdBackend(
     reportDevice: (_deviceId, report) =>
       handleMemberRequest('reportDevice', () => {
         reports.push(report);
-        phones.set(CURRENT_MEMBER_ID, { ...report, lastSeen: getTime() });
+        phones.set(CURRENT_MEMBER_ID, { ...report, lastSeen: Date.now() });
         return null;
       }),
     fetchMembers: () =>
       handleMemberRequest('fetchMembers', () =>
         Array.from(phones, ([memberId, phone]) => {
-          const lastSeen = phone.lastSeen ?? getTime();
-          const lastSeenAgeSec = Math.floor((getTime() - lastSeen) / SECOND_MS);
+          const lastSeen = phone.lastSeen ?? Date.now();
+          const lastSeenAgeSec = Math.floor((Date.now() - lastSeen) / SECOND_MS);
           const isCurrentDevice = memberId === CURRENT_MEMBER_ID;
           return { ...phone, memberId, lastSeen, lastSeenAgeSec, isCurrentDevice };
         }),

@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 
 import type { Preview } from './startPreview';
 
-/** The veil's opacity at brightness 0. It leaves the night screen legible on a monitor. */
-const MAX_VEIL_OPACITY = 0.3;
+/** The dimming overlay's opacity at brightness 0. It leaves the night screen legible on a monitor. */
+const MAX_OVERLAY_OPACITY = 0.3;
 const BEZEL_WIDTH = 10;
 
 interface PhoneFrameProps {
@@ -22,7 +22,9 @@ export function PhoneFrame({ preview, isVisible, children }: PhoneFrameProps): R
     <View style={isVisible ? styles.frame : styles.window}>
       {children}
       {isVisible && (
-        <View style={[styles.veil, { opacity: (1 - brightness) * MAX_VEIL_OPACITY }]} />
+        <View
+          style={[styles.dimmingOverlay, { opacity: (1 - brightness) * MAX_OVERLAY_OPACITY }]}
+        />
       )}
     </View>
   );
@@ -39,5 +41,10 @@ const styles = StyleSheet.create({
     borderColor: '#4A4246',
     overflow: 'hidden',
   },
-  veil: { position: 'absolute', inset: 0, backgroundColor: '#000000', pointerEvents: 'none' },
+  dimmingOverlay: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: '#000000',
+    pointerEvents: 'none',
+  },
 });

@@ -66,8 +66,8 @@ export class PreviewPhone {
     }, initialItems);
     // Disconnects hot reloading, so that saving a file cannot restart the app during a test.
     await this.page.routeWebSocket(/\/(hot|message)/, () => undefined);
-    const session = await this.page.context().newCDPSession(this.page);
-    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+    const cdpSession = await this.page.context().newCDPSession(this.page);
+    await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
 
     await this.relaunchApp(path);
     if (family === null) {

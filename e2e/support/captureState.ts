@@ -45,8 +45,8 @@ export async function captureState(phone: PreviewPhone, name: string): Promise<v
 /** Switches to a 320 x 568 phone, which has a 20 pt status bar and no home indicator. */
 export async function switchToSmallPhone({ page }: PreviewPhone): Promise<void> {
   await page.setViewportSize(SMALL_VIEWPORT);
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 20, bottom: 0 } });
+  const cdpSession = await page.context().newCDPSession(page);
+  await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 20, bottom: 0 } });
 }
 
 /** Imitates the system's 200 % text size, which the browser build ignores, up to each maxScale. */

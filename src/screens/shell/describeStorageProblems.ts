@@ -13,10 +13,6 @@ const TREATMENTS_ITEM = {
   title: 'Logged treatments',
   detail: 'Update from the pump, so that the insulin count is right.',
 };
-const HOUSEHOLD_ITEM = {
-  title: 'Household',
-  detail: 'Open Household in Settings, and join again if this phone isn’t listed.',
-};
 const UNKNOWN_ITEM = { title: 'Other saved data', detail: 'Run the bedtime check again.' };
 
 /** Keyed by the part of the storage key before the first colon. */
@@ -39,8 +35,10 @@ const ITEMS_BY_KEY_PREFIX: Record<string, ProblemItem> = {
     title: 'The running night',
     detail: 'A snooze may have been lost. Check that the night is still running.',
   },
-  household: HOUSEHOLD_ITEM,
-  deviceId: HOUSEHOLD_ITEM,
+  household: {
+    title: 'Household',
+    detail: 'Open Household in Settings, and join again if this phone isn’t listed.',
+  },
 };
 
 function getSummary(problems: StorageProblem[]): string {
