@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '../time/durations';
 import type { Reading } from './reading';
 
-/** 15 min, plus 30 s for timestamp jitter. */
+/** The extra 30 s keeps a slightly early reading inside a 15 min window. */
 const FORECAST_WINDOW_MS = 15 * MINUTE_MS + 30 * SECOND_MS;
 const MIN_FORECAST_READING_COUNT = 3;
 const MIN_FORECAST_SPAN_MS = 5 * MINUTE_MS;

@@ -36,7 +36,7 @@ export function formatGlucoseWithUnit(mgdl: number, unit: GlucoseUnit): string {
 }
 
 /**
- * Converts a threshold entered in `unit` to the lowest mg/dL in 40..400 that displays as it.
+ * Returns the smallest mg/dL value (40..400) whose display in `unit` equals the entered threshold.
  * Returns null when there is none: `value` is out of range or has too many decimals.
  */
 export function convertThresholdToMgdl(value: number, unit: GlucoseUnit): number | null {

@@ -23,7 +23,7 @@ export function getInsulinSufficiency(
 }
 
 /**
- * Basal insulin is not logged, so the count's error grows with the age of `snapshot`. A snapshot
+ * The count omits basal insulin, so its error grows with the age of `snapshot`. A snapshot
  * dated after `now` is `old`: the clock was set back, and a dose given now would not be counted.
  */
 export function getSnapshotStatus(

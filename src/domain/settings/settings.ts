@@ -33,7 +33,7 @@ export const settingsSchema = z
     smartSnooze: z.boolean(),
     rampSec: createRangeSchema(SETTING_LIMITS.rampSec).int(),
     flashOn: z.boolean(),
-    // Quiet hours are [start, end) in local time. Equal values mean no quiet hours.
+    // Local times: the start is inclusive and the end exclusive. Equal values disable quiet hours.
     quietStartMinuteOfDay: createRangeSchema(MINUTE_OF_DAY_LIMITS).int(),
     quietEndMinuteOfDay: createRangeSchema(MINUTE_OF_DAY_LIMITS).int(),
     minVolume: createRangeSchema(SETTING_LIMITS.minVolume),

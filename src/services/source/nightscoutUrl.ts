@@ -11,8 +11,8 @@ export function getNightscoutSiteUrl(url: string): string | null {
 }
 
 /**
- * Only sgv.json excludes meter and calibration rows. The date bound makes each URL unique, which
- * prevents conditional requests: after a future-dated row, Nightscout answers those with 304 even
+ * sgv.json returns sensor rows only. The query changes with `now`, so no request is conditional.
+ * After a future-dated row, Nightscout would answer a conditional request with 304 even
  * when a new reading has arrived.
  */
 export function createNightscoutEntriesUrl(siteUrl: string, now: number): string {
