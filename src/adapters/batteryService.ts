@@ -26,7 +26,7 @@ async function isExemptFromOptimization(): Promise<boolean | null> {
 }
 
 /** Android emits these events only while the app is in the foreground. */
-function subscribe(listener: () => void): Unsubscribe {
+function subscribeToChanges(listener: () => void): Unsubscribe {
   const subscriptions = [
     Battery.addBatteryStateListener(listener),
     Battery.addBatteryLevelListener(listener),
@@ -35,5 +35,5 @@ function subscribe(listener: () => void): Unsubscribe {
 }
 
 export function createBatteryService(): BatteryService {
-  return { getStatus, isExemptFromOptimization, subscribe };
+  return { getStatus, isExemptFromOptimization, subscribe: subscribeToChanges };
 }
